@@ -1,0 +1,1 @@
+/// <reference lib="es2022.error" />
