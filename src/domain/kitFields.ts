@@ -1,0 +1,41 @@
+import type { Grade } from './kit';
+import { LIMITS } from './limits';
+
+/** Matched at the start, so that product lines such as HGUC, MGEX and SDCS keep their grade. */
+const GRADE_PATTERNS: [Grade, RegExp][] = [
+  ['HG', /^(hg|highgrade)/],
+  ['RG', /^(rg|realgrade)/],
+  ['MG', /^(mg|mastergrade)/],
+  ['PG', /^(pg|perfectgrade)/],
+  ['SD', /^(sd|superdeformed)/],
+];
+const NO_SCALE = /^(-*$|(no|non|none|nonscale|n\/a)\b)/i;
+const SCALE_RATIO = /^(\d+) ?[:/⁄] ?(\d+)$/;
+const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
+
+export function parseGrade(text: string): Grade {
+  const letters = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\d/:._-]/g, '');
+  return GRADE_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? 'Other';
+}
+
+/** Returns null for a kit without scale. The caller checks `LIMITS.scaleLength`. */
+export function parseScale(text: string): string | null {
+  const scale = text.normalize('NFKC').replace(/\s+/g, ' ').trim();
+  return NO_SCALE.test(scale) ? null : scale.replace(SCALE_RATIO, '$1/$2');
+}
+
+/** Returns `text` unchanged if it fits `maxLength`, and otherwise its start with an ellipsis. */
+export function shortenText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const start = text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '');
+  return `${start.trimEnd()}…`;
+}
+
+export function shortenKitName(text: string): { name: string; isShortened: boolean } {
+  const fullName = text.trim();
+  const name = shortenText(fullName, LIMITS.kitNameLength);
+  return { name, isShortened: name !== fullName };
+}
