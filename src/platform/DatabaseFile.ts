@@ -1,3 +1,8 @@
+export const DATABASE_FILE_NAME = 'sprueline.sqlite';
+
+/** Appended to `DATABASE_FILE_NAME`, they name the database and SQLite's auxiliary files. */
+export const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
+
 export interface SqlResult {
   rows: Record<string, unknown>[];
   changedRowCount: number;

@@ -1,3 +1,5 @@
+import { TEMPORARY_DIRECTORY } from './FileStore';
+
 export type ShareOutcome = 'shared' | 'cancelled';
 
 export interface ShareSheet {
@@ -7,4 +9,11 @@ export interface ShareSheet {
    */
   shareFile(path: string, mimeType: string): Promise<ShareOutcome>;
   shareText(text: string): Promise<ShareOutcome>;
+}
+
+/** Android's file provider exposes only `TEMPORARY_DIRECTORY`, so every implementation checks. */
+export function assertShareablePath(path: string): void {
+  if (!path.startsWith(`${TEMPORARY_DIRECTORY}/`)) {
+    throw new Error(`Shared path=${path} must be inside ${TEMPORARY_DIRECTORY}/`);
+  }
 }

@@ -1,0 +1,19 @@
+import type { NetworkMonitor } from '@/platform/NetworkMonitor';
+
+export class FakeNetworkMonitor implements NetworkMonitor {
+  private isOnline = true;
+  private readonly listeners = new Set<(isOnline: boolean) => void>();
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    this.listeners.forEach(listener => listener(isOnline));
+  }
+
+  subscribe(listener: (isOnline: boolean) => void): () => void {
+    this.listeners.add(listener);
+    listener(this.isOnline);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+}
