@@ -1,0 +1,1 @@
+"""Generator of the sample catalog: original kits with drawn manuals."""
