@@ -1,0 +1,80 @@
+"""The name, grade and scale rules that kit files and kit lists share."""
+
+import hashlib
+import re
+import unicodedata
+from typing import Annotated
+
+from pydantic import AfterValidator, BeforeValidator, Field
+
+from sprueline_catalog import limits
+from sprueline_catalog.schemas import Grade, Record, Scale
+from sprueline_catalog.search.words import build_sort_name
+
+GRADE_PREFIXES = {
+    Grade.HG: ("hg", "highgrade"),
+    Grade.RG: ("rg", "realgrade"),
+    Grade.MG: ("mg", "mastergrade"),
+    Grade.PG: ("pg", "perfectgrade"),
+    Grade.SD: ("sd", "superdeformed"),
+}
+SCALE_RATIO = re.compile(r"(\d+)\s*[/:]\s*(\d+)")
+NO_SCALE = re.compile(r"(non|none|no ?scale|non ?scale)\b", re.IGNORECASE)
+SLUG_LENGTH = 60
+DIGEST_LENGTH = 10
+
+
+def parse_grade(value: object) -> Grade:
+    spelling = build_sort_name(str(value)).replace(" ", "")
+    matches = (grade for grade, prefixes in GRADE_PREFIXES.items() if spelling.startswith(prefixes))
+    return next(matches, Grade.OTHER)
+
+
+def parse_scale(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    scale = unicodedata.normalize("NFKC", value).strip()
+    if not scale or NO_SCALE.match(scale):
+        return None
+    return SCALE_RATIO.sub(r"\1/\2", scale)
+
+
+def clean_text(text: str) -> str:
+    """Collapse whitespace, and refuse the control characters that PostgreSQL or a phone would."""
+    cleaned = unicodedata.normalize("NFC", " ".join(text.split()))
+    if any(unicodedata.category(character) == "Cc" for character in cleaned):
+        raise ValueError("Text should not contain control characters")
+    return cleaned
+
+
+SourceName = Annotated[str, Field(max_length=limits.SOURCE_NAME_LENGTH), AfterValidator(clean_text)]
+
+
+class KitIdentity(Record):
+    """`name` is at its full length here, so that search and `derived_id` use all of it."""
+
+    name: Annotated[SourceName, Field(min_length=1)]
+    grade: Annotated[Grade, BeforeValidator(parse_grade)] = Grade.OTHER
+    scale: Annotated[
+        Annotated[Scale, AfterValidator(clean_text)] | None, BeforeValidator(parse_scale)
+    ] = None
+    alternative_names: list[SourceName] = Field([], max_length=limits.ALTERNATIVE_NAME_COUNT)
+
+    @property
+    def display_name(self) -> str:
+        if len(self.name) <= limits.KIT_NAME_LENGTH:
+            return self.name
+        return self.name[: limits.KIT_NAME_LENGTH - 1].rstrip() + "…"
+
+    @property
+    def derived_id(self) -> str:
+        """A catalogId that depends only on the name, grade and scale."""
+        name = unicodedata.normalize("NFKC", self.name).casefold()
+        digest = hashlib.sha256(f"{name}\n{self.grade}\n{self.scale or ''}".encode()).hexdigest()
+        slug = "-".join(re.findall(r"[a-z0-9]+", build_sort_name(name)))[:SLUG_LENGTH]
+        return f"{slug.rstrip('-') or 'kit'}-{digest[:DIGEST_LENGTH]}"
+
+    def list_warnings(self) -> list[str]:
+        if self.display_name == self.name:
+            return []
+        return [f'name shortened to {limits.KIT_NAME_LENGTH} characters: "{self.display_name}"']

@@ -1,0 +1,80 @@
+"""Verifies page images and encodes them again, which leaves their metadata behind."""
+
+from io import BytesIO
+from pathlib import Path
+
+from PIL import Image, ImageOps
+
+from sprueline_catalog import limits
+from sprueline_catalog.image_store import ImageStore
+from sprueline_catalog.imports.errors import InvalidInputError
+from sprueline_catalog.imports.kit_json import SourcePage
+from sprueline_catalog.schemas import ManualPage
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# Many phones cannot draw a bitmap with a longer edge.
+PAGE_SIZE = (4096, 4096)
+THUMBNAIL_SIZE = (320, 320)
+PAGE_JPEG_QUALITY = 90
+THUMBNAIL_JPEG_QUALITY = 80
+PIXEL_LIMIT_MESSAGE = f"exceeds the {limits.IMAGE_PIXEL_COUNT // 1_000_000} megapixel limit"
+
+
+def store_page(store: ImageStore, page: SourcePage, path: Path) -> ManualPage:
+    try:
+        image, source_format = decode_image(path)
+    except Image.DecompressionBombError as error:
+        raise InvalidInputError(f"image {page.image_uri!r} {PIXEL_LIMIT_MESSAGE}") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidInputError(
+            f"image {page.image_uri!r} is not an intact JPEG, PNG or WebP image"
+        ) from error
+    thumbnail = image.convert("RGB")
+    thumbnail.thumbnail(THUMBNAIL_SIZE)
+    return ManualPage(
+        id=page.id,
+        page_no=page.page_no,
+        image_uri=store.write_image(*encode_page(image, source_format)),
+        thumbnail_uri=store.write_image(encode_jpeg(thumbnail, THUMBNAIL_JPEG_QUALITY), "jpg"),
+        width=image.width,
+        height=image.height,
+    )
+
+
+def decode_image(path: Path) -> tuple[Image.Image, str | None]:
+    """Return the upright, opaque pixels of the image at `path`, and its format."""
+    with Image.open(path, formats=ACCEPTED_FORMATS) as source:
+        if source.width * source.height > limits.IMAGE_PIXEL_COUNT:
+            raise Image.DecompressionBombError(PIXEL_LIMIT_MESSAGE)
+        image = convert_to_opaque(ImageOps.exif_transpose(source))
+    if max(image.size) > max(PAGE_SIZE):
+        image = image.convert("RGB")
+        image.thumbnail(PAGE_SIZE, Image.Resampling.LANCZOS)
+    image.info.clear()
+    return image, source.format
+
+
+def convert_to_opaque(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        return image.point(lambda value: value / 256).convert("L")
+    if image.has_transparency_data:
+        # Black lines on a transparent page would be invisible in the app's dark theme.
+        background = Image.new("RGBA", image.size, "white")
+        return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+    return image if image.mode in {"1", "L", "P", "RGB"} else image.convert("RGB")
+
+
+def encode_page(image: Image.Image, source_format: str | None) -> tuple[bytes, str]:
+    """Return the content and file extension. A PNG stays lossless, which keeps line art sharp."""
+    if source_format == "PNG":
+        output = BytesIO()
+        image.save(output, "PNG")
+        if output.tell() <= limits.IMAGE_BYTE_COUNT:
+            return output.getvalue(), "png"
+    return encode_jpeg(image, PAGE_JPEG_QUALITY), "jpg"
+
+
+def encode_jpeg(image: Image.Image, quality: int) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=quality, optimize=True)
+    return output.getvalue()
