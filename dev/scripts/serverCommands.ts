@@ -1,6 +1,5 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
-
-import which from 'which';
 
 import { createDatabaseIfMissing } from './postgres';
 import { runCommand, ScriptError } from './runScript';
@@ -19,13 +18,15 @@ const EXECUTABLE_DIRECTORY = path.join(
   process.platform === 'win32' ? 'Scripts' : 'bin',
 );
 
-/** Returns the path of the executable `name` in the server's virtual environment. */
-export function findServerExecutable(name: string): string {
-  const executablePath = which.sync(name, { path: EXECUTABLE_DIRECTORY, nothrow: true });
-  if (executablePath === null) {
+// Passed to Python explicitly: `poetry -C server install` gives it a shebang relative to server/.
+export const CATALOG_CLI_PATH = path.join(EXECUTABLE_DIRECTORY, 'sprueline-catalog');
+
+/** Returns the interpreter of the server's virtual environment. */
+export function getPythonPath(): string {
+  if (!existsSync(CATALOG_CLI_PATH)) {
     throw new ScriptError("The server's packages are missing. Run: poetry -C server install");
   }
-  return executablePath;
+  return path.join(EXECUTABLE_DIRECTORY, 'python');
 }
 
 export async function runCatalogCli(
@@ -33,13 +34,13 @@ export async function runCatalogCli(
   env: ServerEnvironment,
   cwd = PROJECT_ROOT,
 ): Promise<void> {
-  await runCommand(findServerExecutable('sprueline-catalog'), args, { env, cwd });
+  await runCommand(getPythonPath(), [CATALOG_CLI_PATH, ...args], { env, cwd });
 }
 
 /** Runs `python -m moduleName` in server/, with the development settings and database. */
 export async function runServerModule(moduleName: string, args: string[]): Promise<void> {
   await createDatabaseIfMissing(DEVELOPMENT_ENVIRONMENT.DATABASE_URL);
-  await runCommand(findServerExecutable('python'), ['-m', moduleName, ...args], {
+  await runCommand(getPythonPath(), ['-m', moduleName, ...args], {
     env: DEVELOPMENT_ENVIRONMENT,
     cwd: SERVER_DIRECTORY,
   });
@@ -51,7 +52,7 @@ export async function prepareDatabase(env: ServerEnvironment): Promise<void> {
 }
 
 export async function importSamples(env: ServerEnvironment): Promise<void> {
-  await runCommand(findServerExecutable('python'), ['-m', 'dev.samples', SAMPLE_DIRECTORY]);
+  await runCommand(getPythonPath(), ['-m', 'dev.samples', SAMPLE_DIRECTORY]);
   await runCatalogCli(['import', SAMPLE_DIRECTORY], env);
 }
 
