@@ -10,7 +10,7 @@ from sqlalchemy import Connection, delete, func, or_, select, text
 from sqlalchemy.dialects.postgresql import insert
 
 from sprueline_catalog.imports.identity import KitIdentity
-from sprueline_catalog.schemas import CatalogKit, Grade
+from sprueline_catalog.schemas import CatalogKit, Grade, ManualPage
 from sprueline_catalog.search.spelling import is_correctable
 from sprueline_catalog.search.words import build_search_text, build_sort_name, split_words
 from sprueline_catalog.tables import kit_documents, kits, search_words
@@ -24,6 +24,10 @@ class NewKit:
     document: CatalogKit
     source_digest: str
 
+    @property
+    def is_name_only(self) -> bool:
+        return not self.document.sections and not self.document.pages
+
 
 @dataclass(frozen=True)
 class StoredKit:
@@ -33,6 +37,10 @@ class StoredKit:
     source_digest: str
     alternative_names: list[str]
     image_uris: list[str]
+
+    @property
+    def is_name_only(self) -> bool:
+        return self.section_count == 0 and not self.image_uris
 
 
 def lock_catalog(connection: Connection) -> None:
@@ -74,8 +82,6 @@ def delete_kits(connection: Connection, catalog_ids: Collection[str]) -> None:
 
 
 def find_unused_images(connection: Connection, image_uris: Collection[str]) -> set[str]:
-    if not image_uris:
-        return set()
     used_uris = connection.scalars(
         select(func.unnest(kit_documents.c.image_uris)).where(
             kit_documents.c.image_uris.overlap(list(image_uris))
@@ -93,6 +99,10 @@ def optimize_search(connection: Connection) -> None:
 
 def list_names(identity: KitIdentity) -> list[str]:
     return [identity.name, *identity.alternative_names]
+
+
+def list_image_uris(pages: Sequence[ManualPage]) -> list[str]:
+    return [uri for page in pages for uri in (page.image_uri, page.thumbnail_uri)]
 
 
 def build_kit_row(kit: NewKit) -> dict[str, Any]:
@@ -113,12 +123,11 @@ def build_kit_row(kit: NewKit) -> dict[str, Any]:
 
 def build_document_row(kit: NewKit) -> dict[str, Any]:
     content = kit.document.model_dump_json().encode()
-    pages = kit.document.pages
     return {
         "catalog_id": kit.document.catalog_id,
         "compressed_json": gzip.compress(content, mtime=0),
         "json_digest": hashlib.sha256(content).hexdigest(),
         "source_digest": kit.source_digest,
         "alternative_names": kit.identity.alternative_names,
-        "image_uris": [uri for page in pages for uri in (page.image_uri, page.thumbnail_uri)],
+        "image_uris": list_image_uris(kit.document.pages),
     }

@@ -18,7 +18,7 @@ KitName = Annotated[str, Field(min_length=1, max_length=limits.KIT_NAME_LENGTH)]
 Scale = Annotated[str, Field(min_length=1, max_length=limits.SCALE_LENGTH)]
 PrintedCode = Annotated[str, Field(min_length=1, max_length=limits.PRINTED_CODE_LENGTH)]
 Colour = Annotated[str, Field(min_length=1, max_length=limits.COLOUR_LENGTH)]
-Ordinal = Annotated[int, Field(ge=0, le=limits.ORDINAL)]
+Ordinal = Annotated[int, Field(ge=1, le=limits.ORDINAL)]
 ImagePath = Annotated[str, Field(max_length=200, pattern=r"^/[^/]")]
 
 
@@ -36,7 +36,6 @@ class Record(BaseModel):
         alias_generator=to_camel,
         validate_by_name=True,
         serialize_by_alias=True,
-        json_schema_serialization_defaults_required=True,
         str_strip_whitespace=True,
         coerce_numbers_to_str=True,
     )
@@ -52,7 +51,7 @@ class Runner(Record):
 class Section(Record):
     id: RecordId
     name: str = Field(min_length=1, max_length=limits.SECTION_NAME_LENGTH)
-    order: Ordinal
+    order: int = Field(ge=0, le=limits.ORDINAL)
 
 
 class Part(Record):

@@ -53,9 +53,7 @@ def create_app(settings: ApiSettings | None = None) -> FastAPI:
         await engine.dispose()
 
     # The interactive documentation is off because it loads scripts from a third party.
-    app = FastAPI(
-        title=TITLE, version=VERSION, lifespan=manage_engine, docs_url=None, redoc_url=None
-    )
+    app = FastAPI(title=TITLE, version=VERSION, lifespan=manage_engine, docs=None)
     app.include_router(router)
     settings.image_directory.mkdir(parents=True, exist_ok=True)
     app.mount(IMAGE_URI_PREFIX, ImmutableStaticFiles(directory=settings.image_directory))

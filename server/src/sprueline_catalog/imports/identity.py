@@ -3,6 +3,7 @@
 import hashlib
 import re
 import unicodedata
+from functools import cached_property
 from typing import Annotated
 
 from pydantic import AfterValidator, BeforeValidator, Field
@@ -66,7 +67,7 @@ class KitIdentity(Record):
             return self.name
         return self.name[: limits.KIT_NAME_LENGTH - 1].rstrip() + "…"
 
-    @property
+    @cached_property
     def derived_id(self) -> str:
         """A catalogId that depends only on the name, grade and scale."""
         name = unicodedata.normalize("NFKC", self.name).casefold()

@@ -1,5 +1,6 @@
-"""Converts a checked kit.json to the document that the API serves."""
+"""Builds the documents that the API serves."""
 
+from sprueline_catalog.imports.identity import KitIdentity
 from sprueline_catalog.imports.kit_json import KitJson, SourceRunner
 from sprueline_catalog.imports.runner_codes import assign_short_codes
 from sprueline_catalog.schemas import CatalogKit, ManualPage, ManualStep, Runner
@@ -14,7 +15,7 @@ def build_catalog_kit(kit: KitJson, pages: list[ManualPage]) -> CatalogKit:
         if step.section_id in used_section_ids
     ]
     return CatalogKit(
-        catalog_id=kit.catalog_id or kit.derived_id,
+        catalog_id=kit.get_catalog_id(),
         name=kit.display_name,
         grade=kit.grade,
         scale=kit.scale,
@@ -24,6 +25,21 @@ def build_catalog_kit(kit: KitJson, pages: list[ManualPage]) -> CatalogKit:
         section_parts=kit.section_parts,
         pages=sorted(pages, key=lambda page: page.page_no),
         steps=sorted(steps, key=lambda step: step.step_no),
+    )
+
+
+def build_name_only_kit(entry: KitIdentity) -> CatalogKit:
+    return CatalogKit(
+        catalog_id=entry.derived_id,
+        name=entry.display_name,
+        grade=entry.grade,
+        scale=entry.scale,
+        runners=[],
+        sections=[],
+        parts=[],
+        section_parts=[],
+        pages=[],
+        steps=[],
     )
 
 

@@ -64,6 +64,9 @@ class KitJson(KitIdentity):
     pages: list[SourcePage] = Field([], max_length=limits.PAGE_COUNT)
     steps: list[SourceStep] = Field([], max_length=limits.STEP_COUNT)
 
+    def get_catalog_id(self) -> str:
+        return self.catalog_id or self.derived_id
+
 
 def parse_kit_json(text: str) -> KitJson:
     try:

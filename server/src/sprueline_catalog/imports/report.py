@@ -1,6 +1,11 @@
+from collections.abc import Callable
+
 from pydantic import Field
 
 from sprueline_catalog.schemas import Record
+
+ProgressCallback = Callable[[int, int], None]
+"""Takes the count of processed records and their total."""
 
 
 class RecordMessage(Record):
