@@ -46,7 +46,7 @@ function readRow(row: TableRow, { header, mapping }: PartTable, runners: RunnerI
 /** True when the rows of each runner are adjacent, which scatters the rows of a section. */
 function isGroupedByRunner({ rows, mapping }: PartTable): boolean {
   const runnerKeys = rows
-    .map(row => getCell(row, mapping.runner) || getCell(row, mapping.part).replace(/-?\d+$/, ''))
+    .map(row => getCell(row, mapping.runner) || getCell(row, mapping.part).replace(/-?\d\d?$/, ''))
     .filter(Boolean)
     .map(getRunnerKey);
   const blocks = runnerKeys.filter((key, index) => key !== runnerKeys[index - 1]);

@@ -17,7 +17,7 @@ export interface Table<Field extends string> {
 
 const HEADER_SEARCH_LENGTH = 10_000;
 const HEADER_SEARCH_ROW_COUNT = 20;
-const IGNORED_IN_COLUMN_NAME = /\(.*\)|[\s_.,:#*/-]/g;
+const IGNORED_IN_COLUMN_NAME = /\([^()]*\)|[\s_.,:#*/-]/g;
 
 function mapColumns<Field extends string>(
   row: TableRow,

@@ -16,13 +16,17 @@ export function normalizeLineBreaks(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
-/** Returns the rows that are not blank. Without `delimiter`, papaparse detects it. */
-export function readRows(text: string, delimiter?: string): TableRow[] {
+export function detectDelimiter(text: string): string {
+  return Papa.parse(text, { delimitersToGuess: DELIMITERS, skipEmptyLines: 'greedy', preview: 1 })
+    .meta.delimiter;
+}
+
+/** Returns the rows that are not blank. */
+export function readRows(text: string, delimiter: string): TableRow[] {
   const rows: TableRow[] = [];
   let lineNumber = 1;
   Papa.parse<string[]>(normalizeLineBreaks(text), {
     delimiter,
-    delimitersToGuess: DELIMITERS,
     newline: '\n',
     step: ({ data, errors }) => {
       const cells = data.map(cell => cell.trim());

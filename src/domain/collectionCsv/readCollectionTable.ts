@@ -1,0 +1,89 @@
+import prettyBytes from 'pretty-bytes';
+
+import { LIMITS } from '@/domain/limits';
+import { exceedsByteCount } from '@/domain/table/exceedsByteCount';
+import { type ColumnAliases, type ColumnMapping, findTable } from '@/domain/table/findTable';
+import {
+  detectDelimiter,
+  QUOTE_ERROR_MESSAGE,
+  readRows,
+  type TableRow,
+} from '@/domain/table/readRows';
+import { UserFacingError } from '@/domain/UserFacingError';
+
+export const COLLECTION_FIELDS = [
+  'name',
+  'grade',
+  'scale',
+  'status',
+  'notes',
+  'startedAt',
+  'completedAt',
+] as const;
+export type CollectionField = (typeof COLLECTION_FIELDS)[number];
+export type CollectionMapping = ColumnMapping<CollectionField>;
+
+export interface CollectionTable {
+  /** The header if `isHeaderRecognized`. Otherwise the user says whether it is a header or a kit. */
+  firstRow: TableRow;
+  isHeaderRecognized: boolean;
+  /** The rows after `firstRow`. */
+  rows: TableRow[];
+  mapping: CollectionMapping;
+}
+
+const COLUMN_ALIASES: ColumnAliases<CollectionField> = {
+  name: [
+    'kitname',
+    'name',
+    'title',
+    'modelname',
+    'productname',
+    'itemname',
+    'kit',
+    'modelkit',
+    'model',
+    'gunpla',
+    'product',
+    'item',
+    'キット名',
+    '商品名',
+    '名前',
+  ],
+  grade: ['grade', 'kitgrade', 'グレード'],
+  scale: ['scale', 'スケール'],
+  status: ['status', 'buildstatus', 'state', 'built', 'built?', '状態'],
+  notes: ['notes', 'note', 'comments', 'comment', 'remarks', 'memo', 'メモ'],
+  startedAt: ['startdate', 'datestarted', 'startedon', 'startedat', 'started', 'start', '開始日'],
+  completedAt: [
+    'completiondate',
+    'datecompleted',
+    'completeddate',
+    'completedon',
+    'completedat',
+    'finishdate',
+    'datefinished',
+    'finishedon',
+    'datebuilt',
+    'builddate',
+    'enddate',
+    'completed',
+    'finished',
+    '完成日',
+  ],
+};
+
+/** Reads a Scalemates export or a spreadsheet's CSV, or throws a `UserFacingError`. */
+export function readCollectionTable(text: string): CollectionTable {
+  if (exceedsByteCount(text, LIMITS.csvByteCount)) {
+    throw new UserFacingError(`A CSV file can be up to ${prettyBytes(LIMITS.csvByteCount)}.`);
+  }
+  const table = findTable(text, COLUMN_ALIASES, 'name');
+  const allRows = table ? [table.header, ...table.rows] : readRows(text, detectDelimiter(text));
+  const [firstRow, ...rows] = allRows;
+  if (!firstRow) throw new UserFacingError('This file is empty.');
+  const damagedRow = allRows.find(row => row.hasQuoteError);
+  if (damagedRow)
+    throw new UserFacingError(`Line ${damagedRow.lineNumber}: ${QUOTE_ERROR_MESSAGE}`);
+  return { firstRow, isHeaderRecognized: table !== null, rows, mapping: table?.mapping ?? {} };
+}
