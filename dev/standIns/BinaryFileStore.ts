@@ -1,4 +1,9 @@
-import { type FileEntry, type FileStore, TextEncodingError } from '@/platform/FileStore';
+import {
+  type DownloadOptions,
+  type FileEntry,
+  type FileStore,
+  TextEncodingError,
+} from '@/platform/FileStore';
 
 import { fetchBytes, type FetchFunction } from './fetchBytes';
 
@@ -35,11 +40,7 @@ export abstract class BinaryFileStore implements FileStore {
     await this.writeBytes(targetPath, await this.readBytes(sourcePath));
   }
 
-  async downloadFile(
-    url: string,
-    targetPath: string,
-    options: { signal: AbortSignal; timeoutMs: number },
-  ): Promise<void> {
+  async downloadFile(url: string, targetPath: string, options: DownloadOptions): Promise<void> {
     await this.writeBytes(targetPath, await fetchBytes(this.fetchResponse, url, options));
   }
 }

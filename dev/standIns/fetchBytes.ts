@@ -1,4 +1,4 @@
-import { DownloadError } from '@/platform/FileStore';
+import { DownloadError, type DownloadOptions } from '@/platform/FileStore';
 
 export type FetchFunction = (url: string, options: { signal: AbortSignal }) => Promise<Response>;
 
@@ -8,7 +8,7 @@ const HTTP_OK = 200;
 export async function fetchBytes(
   fetchResponse: FetchFunction,
   url: string,
-  { signal, timeoutMs }: { signal: AbortSignal; timeoutMs: number },
+  { signal, timeoutMs }: DownloadOptions,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();

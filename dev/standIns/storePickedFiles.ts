@@ -1,6 +1,10 @@
 import { createPickedFilePath } from '@/platform/createPickedFilePath';
-import type { DocumentPickerResult, PickedDocument } from '@/platform/DocumentPicker';
-import type { PhotoPickerResult } from '@/platform/PhotoPicker';
+import type {
+  DocumentPickerOptions,
+  DocumentPickerResult,
+  PickedDocument,
+} from '@/platform/DocumentPicker';
+import type { PhotoPickerOptions, PhotoPickerResult } from '@/platform/PhotoPicker';
 
 import type { BinaryFileStore } from './BinaryFileStore';
 
@@ -18,7 +22,7 @@ async function storeFile(
 export async function storePickedPhotos(
   fileStore: BinaryFileStore,
   files: readonly File[],
-  { selectionLimit, targetDirectory }: { selectionLimit: number; targetDirectory: string },
+  { selectionLimit, targetDirectory }: PhotoPickerOptions,
 ): Promise<PhotoPickerResult> {
   if (files.length === 0) {
     return { status: 'cancelled' };
@@ -33,7 +37,7 @@ export async function storePickedPhotos(
 export async function storePickedDocument(
   fileStore: BinaryFileStore,
   file: File | undefined,
-  { maxByteCount, targetDirectory }: { maxByteCount: number; targetDirectory: string },
+  { maxByteCount, targetDirectory }: DocumentPickerOptions,
 ): Promise<DocumentPickerResult> {
   if (!file) {
     return { status: 'cancelled' };

@@ -1,10 +1,8 @@
 export const DATABASE_FILE_NAME = 'sprueline.sqlite';
 
-/** Appended to `DATABASE_FILE_NAME`, they name the database and SQLite's auxiliary files. */
-export const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
-
 export interface SqlResult {
   rows: Record<string, unknown>[];
+  /** Meaningful only after INSERT, UPDATE or DELETE. */
   changedRowCount: number;
 }
 
@@ -17,7 +15,7 @@ export interface SqlConnection {
 
 /** The app's SQLite file, together with its write-ahead log. */
 export interface DatabaseFile {
-  /** Creates the file if it does not exist. */
+  /** Creates the file if it does not exist. On the phone, only one connection can be open. */
   openConnection(): Promise<SqlConnection>;
   getByteCount(): Promise<number>;
   /** Copies the files into `targetDirectory`, a FileStore path. No connection may be open. */

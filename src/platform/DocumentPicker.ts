@@ -12,11 +12,14 @@ export type DocumentPickerResult =
   | { status: 'too_large'; fileName: string }
   | { status: 'cancelled' };
 
+export interface DocumentPickerOptions {
+  /** Only filters the chooser. The picked file can have any content. */
+  types: readonly DocumentType[];
+  /** Checked before the file is copied, where its size is known. */
+  maxByteCount: number;
+  targetDirectory: string;
+}
+
 export interface DocumentPicker {
-  /** `maxByteCount` is checked before the file is copied. */
-  pickDocument(options: {
-    types: readonly DocumentType[];
-    maxByteCount: number;
-    targetDirectory: string;
-  }): Promise<DocumentPickerResult>;
+  pickDocument(options: DocumentPickerOptions): Promise<DocumentPickerResult>;
 }

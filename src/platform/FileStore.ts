@@ -6,6 +6,11 @@ export interface FileEntry {
   byteCount: number;
 }
 
+export interface DownloadOptions {
+  signal: AbortSignal;
+  timeoutMs: number;
+}
+
 /** Rejects a download. `statusCode` is null when no complete response arrived. */
 export class DownloadError extends Error {
   constructor(
@@ -20,10 +25,14 @@ export class DownloadError extends Error {
 
 /**
  * The app's private files. Every path is relative, because the absolute location changes with
- * each iOS update. Methods that write create the missing parent directories.
+ * each iOS update. Methods that write create the missing parent directories, and replace an
+ * existing file. On the phone, the directory `database` is reserved.
  */
 export interface FileStore {
-  /** Returns a URI that `Image` can show. Never store it. */
+  /**
+   * Returns a URI that `Image` can show. Never store it. `Image` caches by URI, so a changed image
+   * needs a new path.
+   */
   getFileUri(path: string): string;
   hasFile(path: string): Promise<boolean>;
   /** Lists files recursively. A missing directory is empty. */
@@ -33,6 +42,7 @@ export interface FileStore {
   writeText(path: string, text: string): Promise<void>;
   appendText(path: string, text: string): Promise<void>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Moves one file, not a directory. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
@@ -40,11 +50,7 @@ export interface FileStore {
    * Rejects with `DownloadError`, and leaves no file, unless the status code is 200. It also
    * rejects when `signal` aborts, or when no data arrives for `timeoutMs`.
    */
-  downloadFile(
-    url: string,
-    targetPath: string,
-    options: { signal: AbortSignal; timeoutMs: number },
-  ): Promise<void>;
+  downloadFile(url: string, targetPath: string, options: DownloadOptions): Promise<void>;
 }
 
 export class TextEncodingError extends Error {

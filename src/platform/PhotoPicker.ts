@@ -11,10 +11,13 @@ export type PhotoPickerResult =
   | { status: 'picked'; photos: PickedPhoto[] }
   | { status: 'cancelled' | 'permission_denied' | 'camera_unavailable' };
 
+export interface PhotoPickerOptions {
+  source: PhotoSource;
+  /** At least 1. Android offers at most 100 photos at a time. */
+  selectionLimit: number;
+  targetDirectory: string;
+}
+
 export interface PhotoPicker {
-  pickPhotos(options: {
-    source: PhotoSource;
-    selectionLimit: number;
-    targetDirectory: string;
-  }): Promise<PhotoPickerResult>;
+  pickPhotos(options: PhotoPickerOptions): Promise<PhotoPickerResult>;
 }

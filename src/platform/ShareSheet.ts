@@ -1,5 +1,6 @@
 import { TEMPORARY_DIRECTORY } from './FileStore';
 
+/** Android also reports `cancelled` when the receiving app returns no result. Never undo on it. */
 export type ShareOutcome = 'shared' | 'cancelled';
 
 export interface ShareSheet {

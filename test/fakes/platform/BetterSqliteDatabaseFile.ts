@@ -5,14 +5,11 @@ import { basename, dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import { sumBy } from 'es-toolkit';
 
-import {
-  DATABASE_FILE_SUFFIXES,
-  type DatabaseFile,
-  type SqlConnection,
-  type SqlResult,
-} from '@/platform/DatabaseFile';
+import { type DatabaseFile, type SqlConnection, type SqlResult } from '@/platform/DatabaseFile';
 
 import type { NodeFileStore } from './NodeFileStore';
+
+const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
 export class BetterSqliteDatabaseFile implements DatabaseFile {
   /** Runs before each statement. It may count statements, return a promise to delay, or throw. */

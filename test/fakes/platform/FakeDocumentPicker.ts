@@ -1,14 +1,16 @@
-import type { DocumentPicker, DocumentPickerResult } from '@/platform/DocumentPicker';
+import type {
+  DocumentPicker,
+  DocumentPickerOptions,
+  DocumentPickerResult,
+} from '@/platform/DocumentPicker';
 
 import { storePickedDocument } from '../../../dev/standIns/storePickedFiles';
 import { convertToFile, type FakeFile } from './FakeFile';
 import type { NodeFileStore } from './NodeFileStore';
 
-type PickOptions = Parameters<DocumentPicker['pickDocument']>[0];
-
 /** Answers with the queued files in order, and with `cancelled` when none is left. */
 export class FakeDocumentPicker implements DocumentPicker {
-  readonly requests: PickOptions[] = [];
+  readonly requests: DocumentPickerOptions[] = [];
   private readonly files: File[] = [];
 
   constructor(private readonly fileStore: NodeFileStore) {}
@@ -17,7 +19,7 @@ export class FakeDocumentPicker implements DocumentPicker {
     this.files.push(convertToFile(file));
   }
 
-  pickDocument(options: PickOptions): Promise<DocumentPickerResult> {
+  pickDocument(options: DocumentPickerOptions): Promise<DocumentPickerResult> {
     this.requests.push(options);
     return storePickedDocument(this.fileStore, this.files.shift(), options);
   }

@@ -1,15 +1,14 @@
-import type { PhotoPicker, PhotoPickerResult } from '@/platform/PhotoPicker';
+import type { PhotoPicker, PhotoPickerOptions, PhotoPickerResult } from '@/platform/PhotoPicker';
 
 import { storePickedPhotos } from '../../../dev/standIns/storePickedFiles';
 import { convertToFile, type FakeFile } from './FakeFile';
 import type { NodeFileStore } from './NodeFileStore';
 
-type PickOptions = Parameters<PhotoPicker['pickPhotos']>[0];
 type RefusalStatus = Exclude<PhotoPickerResult['status'], 'picked'>;
 
 /** Answers with the queued selections in order, and with `cancelled` when none is left. */
 export class FakePhotoPicker implements PhotoPicker {
-  readonly requests: PickOptions[] = [];
+  readonly requests: PhotoPickerOptions[] = [];
   private readonly selections: (FakeFile[] | RefusalStatus)[] = [];
 
   constructor(private readonly fileStore: NodeFileStore) {}
@@ -22,7 +21,7 @@ export class FakePhotoPicker implements PhotoPicker {
     this.selections.push(status);
   }
 
-  async pickPhotos(options: PickOptions): Promise<PhotoPickerResult> {
+  async pickPhotos(options: PhotoPickerOptions): Promise<PhotoPickerResult> {
     this.requests.push(options);
     const selection = this.selections.shift() ?? 'cancelled';
     return Array.isArray(selection)
