@@ -11,7 +11,12 @@ export const METRO_PORT = 8081;
 export const PREVIEW_PORT = 5173;
 
 export type ServerEnvironment = Record<
-  'DATABASE_URL' | 'REDIS_URL' | 'ADMIN_TOKEN' | 'IMAGE_DIRECTORY' | 'CORS_ORIGINS',
+  | 'DATABASE_URL'
+  | 'REDIS_URL'
+  | 'ADMIN_TOKEN'
+  | 'IMAGE_DIRECTORY'
+  | 'UPLOAD_DIRECTORY'
+  | 'CORS_ORIGINS',
   string
 >;
 
@@ -35,5 +40,6 @@ export const DEVELOPMENT_ENVIRONMENT: ServerEnvironment = {
   REDIS_URL: process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0',
   ADMIN_TOKEN: process.env.ADMIN_TOKEN ?? 'sprueline-development-admin-token',
   IMAGE_DIRECTORY: process.env.IMAGE_DIRECTORY ?? path.join(LOCAL_DIRECTORY, 'images'),
+  UPLOAD_DIRECTORY: process.env.UPLOAD_DIRECTORY ?? path.join(LOCAL_DIRECTORY, 'uploads'),
   CORS_ORIGINS: process.env.CORS_ORIGINS ?? getCorsOrigins(PREVIEW_PORT),
 };
