@@ -23,8 +23,13 @@ export function parseGrade(text: string): Grade {
 
 /** Returns null for a kit without scale. The caller checks `LIMITS.scaleLength`. */
 export function parseScale(text: string): string | null {
-  const scale = text.normalize('NFKC').replace(/\s+/g, ' ').trim();
+  const scale = collapseWhitespace(text.normalize('NFKC'));
   return NO_SCALE.test(scale) ? null : scale.replace(SCALE_RATIO, '$1/$2');
+}
+
+/** Trims `text`, and turns each run of whitespace and control characters into one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 /** Returns `text` unchanged if it fits `maxLength`, and otherwise its start with an ellipsis. */
@@ -35,7 +40,7 @@ export function shortenText(text: string, maxLength: number): string {
 }
 
 export function shortenKitName(text: string): { name: string; isShortened: boolean } {
-  const fullName = text.trim();
+  const fullName = collapseWhitespace(text);
   const name = shortenText(fullName, LIMITS.kitNameLength);
   return { name, isShortened: name !== fullName };
 }

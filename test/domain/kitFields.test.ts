@@ -41,6 +41,10 @@ describe('shortenKitName', () => {
     });
   });
 
+  test('collapses whitespace and control characters', () => {
+    expect(shortenKitName(' Red\n Robot\u0000')).toEqual({ name: 'Red Robot', isShortened: false });
+  });
+
   test('does not split a surrogate pair', () => {
     expect(shortenKitName('🤖'.repeat(41)).name).toBe(`${'🤖'.repeat(39)}…`);
   });

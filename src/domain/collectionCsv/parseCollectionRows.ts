@@ -2,7 +2,13 @@ import { memoize } from 'es-toolkit';
 
 import type { BuildState } from '@/domain/build';
 import type { Grade } from '@/domain/kit';
-import { parseGrade, parseScale, shortenKitName, shortenText } from '@/domain/kitFields';
+import {
+  collapseWhitespace,
+  parseGrade,
+  parseScale,
+  shortenKitName,
+  shortenText,
+} from '@/domain/kitFields';
 import { LIMITS } from '@/domain/limits';
 import { EXTRA_CELLS_MESSAGE, hasExtraCells } from '@/domain/table/findTable';
 import { getCell, type TableRow } from '@/domain/table/readRows';
@@ -63,7 +69,7 @@ interface DateParser {
 }
 
 function readName({ getText, addNotice }: RowReader): string {
-  const { name, isShortened } = shortenKitName(getText('name').replace(/\s+/g, ' '));
+  const { name, isShortened } = shortenKitName(getText('name'));
   if (isShortened) addNotice(`The name is shortened to ${LIMITS.kitNameLength} characters.`);
   return name;
 }
@@ -159,7 +165,7 @@ export function parseCollectionRows(
     };
     if (table.isHeaderRecognized && hasExtraCells(row, table.firstRow.cells.length)) {
       result.problems.push({ lineNumber, message: EXTRA_CELLS_MESSAGE });
-    } else if (!reader.getText('name')) {
+    } else if (!collapseWhitespace(reader.getText('name'))) {
       result.problems.push({ lineNumber, message: 'This row has no kit name.' });
     } else {
       result.entries.push({

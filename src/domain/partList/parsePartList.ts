@@ -1,10 +1,11 @@
 import { range, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import prettyBytes from 'pretty-bytes';
 
+import { getRequired } from '@/domain/getRequired';
 import { formatPartLabel } from '@/domain/kit';
 import { shortenText } from '@/domain/kitFields';
 import { LIMITS } from '@/domain/limits';
-import { indexRunners, type RunnerCodes } from '@/domain/runnerCodes';
+import { getRunnerKey, indexRunners, type RunnerCodes } from '@/domain/runnerCodes';
 import { exceedsByteCount } from '@/domain/table/exceedsByteCount';
 import { UserFacingError } from '@/domain/UserFacingError';
 
@@ -21,6 +22,7 @@ import type {
   ParsedPart,
   ParsedPartList,
   PartReference,
+  RangeEntry,
   RunnerIndex,
   SourceSection,
 } from './types';
@@ -71,6 +73,11 @@ function resolveJoinedEntry(
   return [];
 }
 
+function expandRange(entry: RangeEntry, runners: RunnerIndex): PartReference[] {
+  const runnerCode = getRequired(runners, getRunnerKey(entry.runnerText)).code;
+  return range(entry.firstNumber, entry.lastNumber + 1).map(number => ({ runnerCode, number }));
+}
+
 function resolveParts(entries: readonly Entry[], resolution: Resolution): ParsedPart[] {
   const { runners, result } = resolution;
   const partsByLabel = new Map<string, ParsedPart>();
@@ -80,15 +87,7 @@ function resolveParts(entries: readonly Entry[], resolution: Resolution): Parsed
       continue;
     }
     const references =
-      entry.kind === 'joined'
-        ? resolveJoinedEntry(entry, resolution)
-        : matchRunners(
-            range(entry.firstNumber, entry.lastNumber + 1).map(number => ({
-              runnerCode: entry.runnerText,
-              number,
-            })),
-            runners,
-          );
+      entry.kind === 'joined' ? resolveJoinedEntry(entry, resolution) : expandRange(entry, runners);
     for (const reference of references) {
       const label = formatPartLabel(reference.runnerCode, reference.number);
       const quantity = entry.quantity + (partsByLabel.get(label)?.quantity ?? 0);

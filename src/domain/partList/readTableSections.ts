@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import { collapseWhitespace } from '@/domain/kitFields';
 import { getRunnerKey, normalizeRunnerCode } from '@/domain/runnerCodes';
 import { EXTRA_CELLS_MESSAGE, hasExtraCells } from '@/domain/table/findTable';
 import { getCell, QUOTE_ERROR_MESSAGE, type TableRow } from '@/domain/table/readRows';
@@ -13,11 +14,20 @@ const QUANTITY_CELL = /^[x×]? ?(\d+) ?(?:x|×|pcs?)?$/i;
 const ZERO_DECIMALS = /^(\d+)[.,]0{1,2}$/;
 const RUNNER_CELL = /^[A-Z\d][A-Z\d -]*$/;
 
+/** Returns NaN for a cell that holds no number. */
+function readOrder(row: TableRow, mapping: PartTable['mapping']): number {
+  return parseFloat(getCell(row, mapping.order).normalize('NFKC').replace(',', '.'));
+}
+
 function readRow(row: TableRow, { header, mapping }: PartTable, runners: RunnerIndex): Entry[] {
   const { lineNumber } = row;
   if (row.hasQuoteError) return [{ kind: 'problem', lineNumber, message: QUOTE_ERROR_MESSAGE }];
   if (hasExtraCells(row, header?.cells.length ?? Object.keys(mapping).length)) {
     return [{ kind: 'problem', lineNumber, message: EXTRA_CELLS_MESSAGE }];
+  }
+  const orderText = getCell(row, mapping.order);
+  if (orderText && Number.isNaN(readOrder(row, mapping))) {
+    return [createProblem(lineNumber, orderText, 'is not an order number.')];
   }
   const runnerText = normalizeRunnerCode(getCell(row, mapping.runner));
   const partText = getCell(row, mapping.part).replace(ZERO_DECIMALS, '$1');
@@ -62,15 +72,15 @@ export function readTableSections(table: PartTable, runners: RunnerIndex): Sourc
   const mergesBlocks = isGroupedByRunner(table);
   const sectionsByKey = new Map<string, SourceSection & { order: number }>();
   let name = '';
-  let orderText = '';
+  let order = NaN;
   let blockIndex = 0;
   for (const row of rows) {
-    const rowName = getCell(row, mapping.section).replace(/\s+/g, ' ') || name;
+    const rowName = collapseWhitespace(getCell(row, mapping.section)) || name;
     const startsBlock = rowName.toUpperCase() !== name.toUpperCase();
     if (startsBlock && !mergesBlocks) blockIndex += 1;
     name = rowName;
-    orderText = getCell(row, mapping.order) || (startsBlock ? '' : orderText);
-    const order = name ? parseFloat(orderText) : NaN;
+    const rowOrder = readOrder(row, mapping);
+    if (startsBlock || (name && !Number.isNaN(rowOrder))) order = rowOrder;
     const key = `${name.toUpperCase()}\n${Number.isNaN(order) ? `block ${blockIndex}` : order}`;
     const section = sectionsByKey.get(key) ?? {
       name: name || null,
@@ -82,5 +92,7 @@ export function readTableSections(table: PartTable, runners: RunnerIndex): Sourc
     for (const entry of readRow(row, table, runners)) section.entries.push(entry);
   }
   const sections = [...sectionsByKey.values()];
-  return sections.some(({ order }) => Number.isNaN(order)) ? sections : sortBy(sections, ['order']);
+  return sections.some(section => Number.isNaN(section.order))
+    ? sections
+    : sortBy(sections, ['order']);
 }

@@ -47,6 +47,14 @@ test('gathers the sections of a sheet sorted by runner', () => {
   expect(summarize(`${HEADER}Gun,A,1\nHead,A,2\nGun,B,1`)).toEqual(['Gun: A-1 B-1', 'Head: A-2']);
 });
 
+test('reads full-width digits in the order column', () => {
+  expect(summarize(`${ORDER_HEADER}１,Gun,A,1\n1,Gun,A,2`)).toEqual(['Gun: A-1 A-2']);
+});
+
+test('reports an order that is not a number', () => {
+  expect(summarize(`${ORDER_HEADER}#REF!,Gun,A,1`)).toEqual(['2: “#REF!” is not an order number.']);
+});
+
 test('reports a section without parts', () => {
   expect(parseForKit(`${HEADER}Body,A,1\nJoin,,,`).emptySections).toEqual([
     { name: 'Join', lineNumber: 3 },
