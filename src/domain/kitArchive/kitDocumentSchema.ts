@@ -30,7 +30,7 @@ function createListSchema<T>(record: z.ZodType<T>, maxCount: number): z.ZodType<
 }
 
 const id = z.string().min(1).max(ID_LENGTH);
-const ordinal = z.int().nonnegative();
+const ordinal = z.int().min(1);
 
 const runner = z.object({
   id,
@@ -46,7 +46,7 @@ const runner = z.object({
 const section = z.object({
   id,
   name: z.string().trim().min(1).max(LIMITS.sectionNameLength),
-  order: ordinal,
+  order: z.int().nonnegative(),
 });
 
 const part = z.object({
