@@ -42,7 +42,7 @@ export interface FileStore {
   writeText(path: string, text: string): Promise<void>;
   appendText(path: string, text: string): Promise<void>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
-  /** Moves one file, not a directory. */
+  /** Moves one file, not a directory, to a different path. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   deletePath(path: string): Promise<void>;

@@ -56,7 +56,7 @@ export class BetterSqliteDatabaseFile implements DatabaseFile {
   }
 }
 
-function runStatement(
+export function runStatement(
   database: Database.Database,
   sql: string,
   parameters: readonly unknown[],

@@ -7,10 +7,7 @@ import { assertRelativePath } from '@/platform/assertRelativePath';
 import type { FileEntry } from '@/platform/FileStore';
 
 import { BinaryFileStore, type Bytes } from '../../../dev/standIns/BinaryFileStore';
-import type { FetchFunction } from '../../../dev/standIns/fetchBytes';
-
-/** A body with status 200, an error status code, a refused connection, or no answer at all. */
-export type FakeDownload = Uint8Array | number | 'unreachable' | 'unresponsive';
+import { createFakeFetch, type FakeDownload } from './createFakeFetch';
 
 const HTTP_NOT_FOUND = 404;
 
@@ -31,21 +28,10 @@ export class NodeFileStore extends BinaryFileStore {
     super();
   }
 
-  protected readonly fetchResponse: FetchFunction = (url, { signal }) =>
-    new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(signal.reason));
-      this.requestedUrls.push(url);
-      const download = this.onDownload?.(url) ?? this.downloads.get(url) ?? HTTP_NOT_FOUND;
-      Promise.resolve(download).then(result => {
-        if (result === 'unreachable') {
-          reject(new TypeError('Network request failed'));
-        } else if (typeof result === 'number') {
-          resolve(new Response('Error page', { status: result }));
-        } else if (result !== 'unresponsive') {
-          resolve(new Response(new Uint8Array(result)));
-        }
-      }, reject);
-    });
+  protected readonly fetchResponse = createFakeFetch(url => {
+    this.requestedUrls.push(url);
+    return this.onDownload?.(url) ?? this.downloads.get(url) ?? HTTP_NOT_FOUND;
+  });
 
   getAbsolutePath(path: string): string {
     assertRelativePath(path);
