@@ -38,8 +38,15 @@ def upgrade() -> None:
     op.create_index("kits_derived_id_index", "kits", ["derived_id"])
     op.create_index("kits_browse_index", "kits", ["sort_name", "catalog_id"])
     op.create_index("kits_grade_browse_index", "kits", ["grade", "sort_name", "catalog_id"])
-    op.create_index("kits_rank_index", "kits", ["name_length", "catalog_id"])
+    op.create_index(
+        "kits_rank_index",
+        "kits",
+        ["name_length", "catalog_id"],
+        postgresql_include=["search_text", "grade", "name", "scale", "section_count"],
+    )
     create_trigram_index("kits_search_index", "kits", "search_text")
+    # The planner chooses between the last two indexes by estimating LIKE from this sample.
+    op.execute("ALTER TABLE kits ALTER search_text SET STATISTICS 400")
 
     op.create_table(
         "kit_documents",

@@ -5,6 +5,7 @@ from sqlalchemy.pool import NullPool
 from sprueline_catalog.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
+NETWORK_TIMEOUT_MILLISECONDS = 5_000
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 5
 
@@ -33,6 +34,7 @@ def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": NETWORK_TIMEOUT_MILLISECONDS,
             # The best index depends on the search words, so a prepared plan would be wrong.
             "prepare_threshold": None,
         },

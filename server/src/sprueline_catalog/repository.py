@@ -6,11 +6,11 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Connection, delete, func, or_, select, text
+from sqlalchemy import Connection, Engine, delete, func, or_, select, text
 from sqlalchemy.dialects.postgresql import insert
 
-from sprueline_catalog.imports.identity import KitIdentity
-from sprueline_catalog.schemas import CatalogKit, Grade, ManualPage
+from sprueline_catalog.imports.identity import GRADE_SPELLINGS, KitIdentity
+from sprueline_catalog.schemas import CatalogKit, ManualPage
 from sprueline_catalog.search.spelling import is_correctable
 from sprueline_catalog.search.words import build_search_text, build_sort_name, split_words
 from sprueline_catalog.tables import kit_documents, kits, search_words
@@ -23,10 +23,6 @@ class NewKit:
     identity: KitIdentity
     document: CatalogKit
     source_digest: str
-
-    @property
-    def is_name_only(self) -> bool:
-        return not self.document.sections and not self.document.pages
 
 
 @dataclass(frozen=True)
@@ -90,11 +86,10 @@ def find_unused_images(connection: Connection, image_uris: Collection[str]) -> s
     return set(image_uris).difference(used_uris)
 
 
-def optimize_search(connection: Connection) -> None:
+def optimize_search(engine: Engine) -> None:
     """Refresh the indexes and statistics that search depends on, without waiting for autovacuum."""
-    connection.execute(select(func.gin_clean_pending_list("kits_search_index")))
-    connection.execute(select(func.gin_clean_pending_list("search_words_trigram_index")))
-    connection.execute(text("ANALYZE kits, kit_documents, search_words"))
+    with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
+        connection.execute(text("VACUUM ANALYZE kits, search_words"))
 
 
 def list_names(identity: KitIdentity) -> list[str]:
@@ -107,7 +102,7 @@ def list_image_uris(pages: Sequence[ManualPage]) -> list[str]:
 
 def build_kit_row(kit: NewKit) -> dict[str, Any]:
     identity = kit.identity
-    grade = "" if identity.grade is Grade.OTHER else identity.grade.value
+    labels = [*GRADE_SPELLINGS.get(identity.grade, ()), identity.scale or ""]
     return {
         "catalog_id": kit.document.catalog_id,
         "derived_id": identity.derived_id,
@@ -117,7 +112,7 @@ def build_kit_row(kit: NewKit) -> dict[str, Any]:
         "section_count": len(kit.document.sections),
         "name_length": len(identity.name),
         "sort_name": build_sort_name(kit.document.name),
-        "search_text": build_search_text([*list_names(identity), grade, identity.scale or ""]),
+        "search_text": build_search_text([*labels, *list_names(identity)]),
     }
 
 

@@ -30,7 +30,13 @@ kits = Table(
     Index("kits_derived_id_index", "derived_id"),
     Index("kits_browse_index", "sort_name", "catalog_id"),
     Index("kits_grade_browse_index", "grade", "sort_name", "catalog_id"),
-    Index("kits_rank_index", "name_length", "catalog_id"),
+    # It covers every column that search reads, so scanning it needs no table access.
+    Index(
+        "kits_rank_index",
+        "name_length",
+        "catalog_id",
+        postgresql_include=["search_text", "grade", "name", "scale", "section_count"],
+    ),
     Index(
         "kits_search_index",
         "search_text",

@@ -27,6 +27,8 @@ def create_celery_app(settings: QueueSettings) -> Celery:
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,
             "visibility_timeout": settings.job_redelivery_seconds,
+            # Look for abandoned messages at every sweep, not at every tenth.
+            "unacked_restore_throttle": 1,
         },
     )
 

@@ -10,14 +10,14 @@ from pydantic import AfterValidator, BeforeValidator, Field
 
 from sprueline_catalog import limits
 from sprueline_catalog.schemas import Grade, Record, Scale
-from sprueline_catalog.search.words import build_sort_name
+from sprueline_catalog.search.words import build_sort_name, join_words
 
-GRADE_PREFIXES = {
-    Grade.HG: ("hg", "highgrade"),
-    Grade.RG: ("rg", "realgrade"),
-    Grade.MG: ("mg", "mastergrade"),
-    Grade.PG: ("pg", "perfectgrade"),
-    Grade.SD: ("sd", "superdeformed"),
+GRADE_SPELLINGS = {
+    Grade.HG: ("hg", "high grade"),
+    Grade.RG: ("rg", "real grade"),
+    Grade.MG: ("mg", "master grade"),
+    Grade.PG: ("pg", "perfect grade"),
+    Grade.SD: ("sd", "super deformed"),
 }
 SCALE_RATIO = re.compile(r"(\d+)\s*[/:]\s*(\d+)")
 NO_SCALE = re.compile(r"(non|none|no ?scale|non ?scale)\b", re.IGNORECASE)
@@ -26,9 +26,12 @@ DIGEST_LENGTH = 10
 
 
 def parse_grade(value: object) -> Grade:
-    spelling = build_sort_name(str(value)).replace(" ", "")
-    matches = (grade for grade, prefixes in GRADE_PREFIXES.items() if spelling.startswith(prefixes))
-    return next(matches, Grade.OTHER)
+    """Match by prefix, which covers product lines such as HGUC and MGEX."""
+    text = join_words(str(value))
+    for grade, spellings in GRADE_SPELLINGS.items():
+        if any(text.startswith(spelling.replace(" ", "")) for spelling in spellings):
+            return grade
+    return Grade.OTHER
 
 
 def parse_scale(value: object) -> object:

@@ -17,7 +17,7 @@ from sprueline_catalog.imports.kit_list import read_kit_list
 from sprueline_catalog.imports.page_images import store_page
 from sprueline_catalog.imports.report import ImportReport, ProgressCallback
 from sprueline_catalog.imports.writer import CatalogWriter
-from sprueline_catalog.repository import NewKit, list_image_uris
+from sprueline_catalog.repository import NewKit, list_image_uris, optimize_search
 from sprueline_catalog.schemas import ManualPage
 
 KIT_LIST_SUFFIXES = {".csv", ".tsv", ".txt"}
@@ -33,7 +33,7 @@ def import_path(writer: CatalogWriter, path: Path, on_progress: ProgressCallback
     else:
         import_kit_archives(writer, list_kit_archives(path, report), report, on_progress)
     if report.added_count or report.updated_count:
-        writer.optimize_search()
+        optimize_search(writer.connection.engine)
     return report
 
 
@@ -85,7 +85,7 @@ def import_kit_archives(
                     )
                 import_kit_archive(writer, archive, record, report)
                 records_by_id[catalog_id] = record
-        except InvalidInputError as error:
+        except (InvalidInputError, OSError) as error:
             report.add_skipped(record, str(error))
         on_progress(index + 1, len(paths))
 

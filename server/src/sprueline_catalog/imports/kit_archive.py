@@ -16,6 +16,8 @@ from sprueline_catalog.imports.kit_json import KitJson, parse_kit_json
 from sprueline_catalog.imports.kit_rules import check_kit_rules
 
 KIT_JSON_NAME = "kit.json"
+# zipfile raises RuntimeError for an encrypted entry or an unsupported compression method.
+ZIP_ERRORS = (zipfile.BadZipFile, zlib.error, EOFError, OSError, RuntimeError, ValueError)
 
 
 @dataclass(frozen=True)
@@ -46,7 +48,7 @@ def extract_zip(path: Path, output_directory: Path) -> Path:
         with zipfile.ZipFile(path) as archive:
             check_zip_entries(archive.infolist())
             archive.extractall(output_directory)
-    except (zipfile.BadZipFile, zlib.error, EOFError, RuntimeError) as error:
+    except ZIP_ERRORS as error:
         raise InvalidInputError(f"not a readable zip archive: {error}") from error
     # File managers that compress a directory put its name in front of every entry.
     nested_paths = list(output_directory.glob(f"*/{KIT_JSON_NAME}"))

@@ -14,6 +14,8 @@ from sprueline_catalog.imports.report import ImportReport
 from sprueline_catalog.repository import NewKit, StoredKit
 from sprueline_catalog.settings import CatalogSettings
 
+KEPT_KIT_WARNING = "kept the stored kit, whose part list or manual this record lacks"
+
 
 @dataclass(frozen=True)
 class CatalogWriter:
@@ -42,9 +44,9 @@ class CatalogWriter:
                 matches = [stored for key in list_ids(kit) for stored in stored_kits_by_id[key]]
                 if any(self.is_current(stored, kit.source_digest) for stored in matches):
                     report.unchanged_count += 1
-                elif kit.is_name_only and not all(stored.is_name_only for stored in matches):
+                elif any(would_lose_content(stored, kit) for stored in matches):
                     report.unchanged_count += 1
-                    report.add_warnings(record, ["the stored kit has a part list and was kept"])
+                    report.add_warnings(record, [KEPT_KIT_WARNING])
                 else:
                     replaced = [stored for stored in matches if is_replaced_by(stored, kit)]
                     replaced_kits.extend(replaced)
@@ -55,7 +57,10 @@ class CatalogWriter:
                         report.added_count += 1
             repository.delete_kits(self.connection, [kit.catalog_id for kit in replaced_kits])
             repository.insert_kits(self.connection, new_kits)
-        self.delete_unused_images([uri for kit in replaced_kits for uri in kit.image_uris])
+        # A new kit's images are unused too when the stored kit was kept.
+        new_pages = [page for kit in kits_by_record.values() for page in kit.document.pages]
+        old_uris = [uri for kit in replaced_kits for uri in kit.image_uris]
+        self.delete_unused_images([*old_uris, *repository.list_image_uris(new_pages)])
 
     def index_stored_kits(self, new_kits: Collection[NewKit]) -> dict[str, list[StoredKit]]:
         ids = [key for kit in new_kits for key in list_ids(kit)]
@@ -83,10 +88,6 @@ class CatalogWriter:
         for uri in unused_uris:
             self.store.get_path(uri).unlink(missing_ok=True)
 
-    def optimize_search(self) -> None:
-        with self.connection.begin():
-            repository.optimize_search(self.connection)
-
 
 @contextmanager
 def open_writer(settings: CatalogSettings) -> Iterator[CatalogWriter]:
@@ -96,6 +97,12 @@ def open_writer(settings: CatalogSettings) -> Iterator[CatalogWriter]:
 
 def list_ids(kit: NewKit) -> set[str]:
     return {kit.document.catalog_id, kit.identity.derived_id}
+
+
+def would_lose_content(stored: StoredKit, kit: NewKit) -> bool:
+    if kit.document.sections:
+        return False
+    return stored.section_count > 0 or (bool(stored.image_uris) and not kit.document.pages)
 
 
 def is_replaced_by(stored: StoredKit, kit: NewKit) -> bool:
