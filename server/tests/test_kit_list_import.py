@@ -65,6 +65,15 @@ def test_names_that_differ_after_80_characters_stay_separate(import_rows):
     assert import_rows(("x" * 90 + " red",), ("x" * 90 + " blue",)).added_count == 2
 
 
+def test_name_with_curly_quotes_is_the_same_kit(import_rows):
+    import_rows(("Mara's Robot",))
+    assert import_rows(("Mara’s Robot",)).updated_count == 1
+
+
+def test_scale_that_became_a_date_is_reported(import_rows):
+    assert "not a ratio" in import_rows(("Robot", "PG", "Jan-60")).warnings[0].message
+
+
 def test_long_scale_is_reduced_to_its_first_ratio(import_rows, client):
     import_rows(("Set", "HG", "1/144 (robot), 1/1200 (ship)"))
     assert client.get("/catalog").json()[0]["scale"] == "1/144"
@@ -74,6 +83,7 @@ def test_long_scale_is_reduced_to_its_first_ratio(import_rows, client):
     ("row", "expected_cause"),
     [
         (("", "HG"), "name is empty"),
+        (("---",), "no letter or digit"),
         (("a\0b",), "control characters"),
         (("x" * 501,), "at most 500"),
         (("EXAMPLE robot", "HG", "1/144"), "same name, grade and scale as line 2"),
@@ -91,6 +101,7 @@ def test_invalid_row_is_skipped_with_its_line_and_cause(import_rows, row, expect
     [
         (b"", 'no header with a "name" column'),
         (b"runner,number\nA,1\n", 'no header with a "name" column'),
+        (b"name,grade\n", "no rows below the header"),
         (b"name,title\nA,B\n", "more than one name column"),
         (b'name\nValid\n"Unclosed\nNext\n', "line 3: unexpected end of data"),
         ("name\nJäger\n".encode("cp1252"), "save the file with UTF-8 encoding"),

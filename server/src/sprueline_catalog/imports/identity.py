@@ -21,6 +21,8 @@ GRADE_SPELLINGS = {
 }
 SCALE_RATIO = re.compile(r"(\d+)\s*[/:]\s*(\d+)")
 NO_SCALE = re.compile(r"(non|none|no ?scale|non ?scale)\b", re.IGNORECASE)
+STRAIGHT_QUOTES = str.maketrans("‘’“”", "''\"\"")
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 SLUG_LENGTH = 60
 DIGEST_LENGTH = 10
 
@@ -46,23 +48,22 @@ def parse_scale(value: object) -> object:
 def clean_text(text: str) -> str:
     """Collapse whitespace, and refuse the control characters that PostgreSQL or a phone would."""
     cleaned = unicodedata.normalize("NFC", " ".join(text.split()))
-    if any(unicodedata.category(character) == "Cc" for character in cleaned):
+    if CONTROL_CHARACTER.search(cleaned) or (text and not cleaned):
         raise ValueError("Text should not contain control characters")
     return cleaned
 
 
-SourceName = Annotated[str, Field(max_length=limits.SOURCE_NAME_LENGTH), AfterValidator(clean_text)]
+CleanText = AfterValidator(clean_text)
+AlternativeName = Annotated[str, Field(max_length=limits.SOURCE_NAME_LENGTH), CleanText]
 
 
 class KitIdentity(Record):
     """`name` is at its full length here, so that search and `derived_id` use all of it."""
 
-    name: Annotated[SourceName, Field(min_length=1)]
+    name: Annotated[str, Field(min_length=1, max_length=limits.SOURCE_NAME_LENGTH), CleanText]
     grade: Annotated[Grade, BeforeValidator(parse_grade)] = Grade.OTHER
-    scale: Annotated[
-        Annotated[Scale, AfterValidator(clean_text)] | None, BeforeValidator(parse_scale)
-    ] = None
-    alternative_names: list[SourceName] = Field([], max_length=limits.ALTERNATIVE_NAME_COUNT)
+    scale: Annotated[Annotated[Scale, CleanText] | None, BeforeValidator(parse_scale)] = None
+    alternative_names: list[AlternativeName] = Field([], max_length=limits.ALTERNATIVE_NAME_COUNT)
 
     @property
     def display_name(self) -> str:
@@ -73,7 +74,7 @@ class KitIdentity(Record):
     @cached_property
     def derived_id(self) -> str:
         """A catalogId that depends only on the name, grade and scale."""
-        name = unicodedata.normalize("NFKC", self.name).casefold()
+        name = unicodedata.normalize("NFKC", self.name).casefold().translate(STRAIGHT_QUOTES)
         digest = hashlib.sha256(f"{name}\n{self.grade}\n{self.scale or ''}".encode()).hexdigest()
         slug = "-".join(re.findall(r"[a-z0-9]+", build_sort_name(name)))[:SLUG_LENGTH]
         return f"{slug.rstrip('-') or 'kit'}-{digest[:DIGEST_LENGTH]}"

@@ -66,6 +66,8 @@ def read_kit_list(path: Path, report: ImportReport) -> dict[str, KitIdentity]:
             report.add_warnings(record, warnings)
         else:
             report.add_skipped(record, f"same name, grade and scale as line {first_line_number}")
+    if not entries and not report.skipped:
+        raise InvalidInputError("no rows below the header")
     return entries
 
 
@@ -121,6 +123,8 @@ def parse_row(cells: list[str], header: Header) -> tuple[KitIdentity, list[str]]
     values = dict(columns)
     if not values.get("name"):
         raise InvalidInputError("name is empty")
+    if not any(character.isalnum() for character in values["name"]):
+        raise InvalidInputError(f"name {values['name']!r} has no letter or digit")
     alternative_names = [
         name
         for field, cell in columns
@@ -140,6 +144,9 @@ def parse_row(cells: list[str], header: Header) -> tuple[KitIdentity, list[str]]
         )
     except ValidationError as error:
         raise InvalidInputError(describe_validation_error(error)) from error
+    if entry.scale and not SCALE_RATIO.fullmatch(entry.scale):
+        # Spreadsheets turn 1/60 into a date, such as Jan-60.
+        warnings.append(f'scale "{entry.scale}" is not a ratio such as 1/144')
     return entry, [*entry.list_warnings(), *warnings]
 
 
