@@ -3,7 +3,7 @@ import path from 'node:path';
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 export const LOCAL_DIRECTORY = path.join(PROJECT_ROOT, '.local');
 export const SAMPLE_DIRECTORY = path.join(LOCAL_DIRECTORY, 'samples');
-export const PREVIEW_CONFIG_PATH = 'dev/preview/vite.config.ts';
+export const PREVIEW_CONFIG_PATH = 'dev/preview/vite.config.mts';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 export const API_PORT = 8000;
