@@ -70,9 +70,16 @@ export function isBuildActive(state: BuildState): boolean {
   return ACTIVE_BUILD_STATES.includes(state);
 }
 
+/** Says why a build's progress cannot change in `state`, or returns null if it can. */
+export function getReadOnlyReason(state: BuildState): string | null {
+  if (state === 'backlog') return 'Start this build to tick its parts.';
+  if (state === 'completed') return 'Reopen this build to change its ticks.';
+  return null;
+}
+
 export function assertProgressEditable(state: BuildState): void {
-  if (state === 'backlog') throw new UserFacingError('Start this build to tick its parts.');
-  if (state === 'completed') throw new UserFacingError('Reopen this build to change its progress.');
+  const reason = getReadOnlyReason(state);
+  if (reason !== null) throw new UserFacingError(reason);
 }
 
 /** Refuses the start of a build whose kit has sections without parts. */
@@ -83,6 +90,6 @@ export class EmptySectionsError extends UserFacingError {
   }
 }
 
-export function getProgressPercent(doneSectionCount: number, sectionCount: number): number {
-  return sectionCount === 0 ? 0 : Math.floor((doneSectionCount * 100) / sectionCount);
+export function getProgressPercent(doneCount: number, totalCount: number): number {
+  return totalCount === 0 ? 0 : Math.floor((doneCount * 100) / totalCount);
 }
