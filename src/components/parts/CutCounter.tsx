@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Row } from '@/components/common/Row';
+import { Text } from '@/components/common/Text';
+import { getProgressPercent } from '@/domain/build';
+import { type PartEntry, sumQuantity } from '@/domain/partIndex';
+import { getCutQuantity } from '@/domain/progress';
+import { useProgress } from '@/hooks/useBuild';
+
+interface CutCounterProps {
+  buildId: string;
+  entries: readonly PartEntry[];
+  /** Follows the bar. */
+  children?: ReactNode;
+}
+
+export function CutCounter({ buildId, entries, children }: CutCounterProps): ReactElement {
+  const cutQuantity = useProgress(buildId, progress => getCutQuantity(progress, entries));
+  const totalQuantity = sumQuantity(entries);
+  return (
+    <Row>
+      <Text variant="title" isCompact>
+        {cutQuantity}
+        <Text color="textSecondary" isCompact>{`/${totalQuantity} cut`}</Text>
+      </Text>
+      <ProgressBar label="Parts cut" percent={getProgressPercent(cutQuantity, totalQuantity)} />
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,7 @@
+import { BuildCompletedScreen } from './BuildCompletedScreen';
+import { KitDetailsScreen } from './KitDetailsScreen';
+
+export const COLLECTION_SCREENS = {
+  BuildCompleted: BuildCompletedScreen,
+  KitDetails: KitDetailsScreen,
+};

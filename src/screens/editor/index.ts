@@ -1,0 +1,5 @@
+import { KitEditorScreen } from './KitEditorScreen';
+
+export const EDITOR_SCREENS = {
+  KitEditor: KitEditorScreen,
+};

@@ -1,0 +1,7 @@
+import { ManualPagesScreen } from './ManualPagesScreen';
+import { ManualScreen } from './ManualScreen';
+
+export const MANUAL_SCREENS = {
+  Manual: ManualScreen,
+  ManualPages: ManualPagesScreen,
+};
