@@ -1,0 +1,5 @@
+/// <reference types="vite/types/importMeta.d.ts" />
+
+interface ImportMetaEnv {
+  readonly CATALOG_URL: string;
+}
