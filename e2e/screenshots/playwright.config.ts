@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testIgnore: [],
+  outputDir: '../../test-results',
+  timeout: 240_000,
+  use: { ...baseConfig.use, actionTimeout: 15_000 },
+});

@@ -1,0 +1,59 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+const SWIPE_STEP_COUNT = 10;
+const FRAME_MS = 16;
+
+/** Opens the preview as a fresh install, or with the named scenarios from `dev/preview`. */
+export async function openApp(page: Page, ...scenarios: string[]) {
+  await page.goto(scenarios.length > 0 ? `/?scenario=${scenarios.join(',')}` : '/');
+  await expect(page.getByRole('tab', { name: 'Hub' })).toBeVisible({ timeout: 30_000 });
+}
+
+/** Searches the topmost sheet or dialog if one is open, because a builder can reach only that. */
+export function getButton(page: Page, name: string | RegExp) {
+  const scope = page.locator('body:not(:has([role=dialog]))').or(page.getByRole('dialog').last());
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function tapButton(page: Page, name: string | RegExp) {
+  return getButton(page, name).tap();
+}
+
+/** Taps a bottom tab or a segment. A segment's count is ignored. */
+export function tapTab(page: Page, name: string) {
+  return page.getByRole('tab', { name: new RegExp(`^${name}( \\d+)?$`) }).tap();
+}
+
+export function getCheckbox(page: Page, name: string) {
+  return page.getByRole('checkbox', { name, exact: true });
+}
+
+/** Ignores the screens that are mounted but covered. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function getKitCard(page: Page, kitName: string) {
+  return page
+    .getByTestId('kit-card')
+    .filter({ visible: true, has: page.getByText(kitName, { exact: true }) });
+}
+
+/** Drags one finger from the centre of `locator`, with real touch events. */
+export async function swipe(locator: Locator, { x = 0, y = 0 }: { x?: number; y?: number }) {
+  const page = locator.page();
+  const box = (await locator.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+    const fraction = step / SWIPE_STEP_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: box.x + box.width / 2 + x * fraction, y: box.y + box.height / 2 + y * fraction },
+      ],
+    });
+    await page.waitForTimeout(FRAME_MS);
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
