@@ -8,7 +8,6 @@ import sys
 import time
 from contextlib import ExitStack, contextmanager
 from io import BytesIO
-from pathlib import Path
 
 import pytest
 from fastapi.testclient import TestClient
@@ -56,7 +55,7 @@ def start_worker(admin_settings):
     def start(**overrides):
         values = admin_settings.model_dump(mode="json", exclude={"admin_token"}) | overrides
         environment = os.environ | {name.upper(): str(value) for name, value in values.items()}
-        command = [Path(sys.executable).with_name("sprueline-catalog"), "worker"]
+        command = [sys.executable, "-m", "sprueline_catalog", "worker"]
         worker = subprocess.Popen(command, env=environment, start_new_session=True)
         cleanup.callback(kill_worker, worker)
         return worker

@@ -11,7 +11,7 @@ from tests.outage import refuse_connections
 def run_cli(settings):
     def invoke(*arguments, **overrides):
         environment = {
-            "DATABASE_URL": str(settings.database_url),
+            "DATABASE_URL": settings.database_url,
             "IMAGE_DIRECTORY": str(settings.image_directory),
             **overrides,
         }
@@ -60,6 +60,10 @@ def test_remove_fails_for_an_unknown_kit(run_cli):
 
 def test_missing_setting_is_named(run_cli):
     assert "DATABASE_URL is not set" in run_cli("migrate", DATABASE_URL=None).stderr
+
+
+def test_url_of_another_database_system_is_refused(run_cli):
+    assert "DATABASE_URL is invalid" in run_cli("migrate", DATABASE_URL="mysql://host/kits").stderr
 
 
 def test_database_outage_is_explained(run_cli, settings):

@@ -57,6 +57,12 @@ def test_metadata_is_removed(import_page, client, image_format):
         assert b"private" not in client.get(uri).content
 
 
+def test_jpeg_keeps_its_quality(import_page, fetch_image):
+    source = encode_image(None, "JPEG", quality=60)
+    served = fetch_image(import_page(source)["imageUri"])
+    assert served.quantization == Image.open(BytesIO(source)).quantization
+
+
 def test_photo_is_turned_upright(import_page):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = ROTATED_RIGHT

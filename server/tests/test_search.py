@@ -80,6 +80,11 @@ def test_spelling_is_not_corrected_when_a_kit_matches(import_rows, search_names)
     assert search_names("lancer") == ["Lancer"]
 
 
+def test_length_of_a_stretched_letter_does_not_matter(import_rows, search_names):
+    import_rows(("Zoooooom",))
+    assert search_names("zooom") == ["Zoooooom"]
+
+
 def test_blank_query_lists_kits_by_name(import_rows, search_names):
     import_rows(("beta",), ("Gamma",), ("Älpha",))
     assert search_names(" ") == ["Älpha", "beta", "Gamma"]

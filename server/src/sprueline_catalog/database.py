@@ -11,7 +11,7 @@ POOL_TIMEOUT_SECONDS = 5
 
 
 def build_url(settings: DatabaseSettings) -> URL:
-    return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+    return make_url(settings.database_url).set(drivername="postgresql+psycopg")
 
 
 def create_write_engine(settings: DatabaseSettings) -> Engine:

@@ -3,10 +3,19 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import BeforeValidator, Field, PostgresDsn, RedisDsn, SecretStr
+from pydantic import AfterValidator, BeforeValidator, Field, RedisDsn, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
 
 MINIMUM_TOKEN_LENGTH = 16
+
+
+def check_database_url(url: str) -> str:
+    # Pydantic's PostgresDsn would refuse a Unix socket URL, which has no host.
+    if not url.startswith(("postgresql://", "postgres://", "postgresql+psycopg://")):
+        raise ValueError("expected a URL such as postgresql://user:password@host/database")
+    make_url(url)
+    return url
 
 
 def split_origins(value: object) -> object:
@@ -18,7 +27,7 @@ def split_origins(value: object) -> object:
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: PostgresDsn
+    database_url: Annotated[str, AfterValidator(check_database_url)]
 
 
 class CatalogSettings(DatabaseSettings):

@@ -1,7 +1,7 @@
 """Verifies page images and encodes them again, which leaves their metadata behind."""
 
-from io import BytesIO
 from pathlib import Path
+from tempfile import TemporaryFile
 
 from PIL import Image, ImageOps
 
@@ -31,11 +31,12 @@ def store_page(store: ImageStore, page: SourcePage, path: Path) -> ManualPage:
         ) from error
     thumbnail = image.convert("RGB")
     thumbnail.thumbnail(THUMBNAIL_SIZE)
+    thumbnail_content = encode_image(thumbnail, "JPEG", quality=THUMBNAIL_JPEG_QUALITY)
     return ManualPage(
         id=page.id,
         page_no=page.page_no,
         image_uri=store.write_image(*encode_page(image, source_format)),
-        thumbnail_uri=store.write_image(encode_jpeg(thumbnail, THUMBNAIL_JPEG_QUALITY), "jpg"),
+        thumbnail_uri=store.write_image(thumbnail_content, "jpg"),
         width=image.width,
         height=image.height,
     )
@@ -46,7 +47,9 @@ def decode_image(path: Path) -> tuple[Image.Image, str | None]:
     with Image.open(path, formats=ACCEPTED_FORMATS) as source:
         if source.width * source.height > limits.IMAGE_PIXEL_COUNT:
             raise Image.DecompressionBombError(PIXEL_LIMIT_MESSAGE)
-        image = convert_to_opaque(ImageOps.exif_transpose(source))
+        source.load()
+        ImageOps.exif_transpose(source, in_place=True)
+        image = convert_to_opaque(source)
     if max(image.size) > max(PAGE_SIZE):
         image = image.convert("RGB")
         image.thumbnail(PAGE_SIZE, Image.Resampling.LANCZOS)
@@ -67,14 +70,17 @@ def convert_to_opaque(image: Image.Image) -> Image.Image:
 def encode_page(image: Image.Image, source_format: str | None) -> tuple[bytes, str]:
     """Return the content and file extension. A PNG stays lossless, which keeps line art sharp."""
     if source_format == "PNG":
-        output = BytesIO()
-        image.save(output, "PNG")
-        if output.tell() <= limits.IMAGE_BYTE_COUNT:
-            return output.getvalue(), "png"
-    return encode_jpeg(image, PAGE_JPEG_QUALITY), "jpg"
+        content = encode_image(image, "PNG")
+        if len(content) <= limits.IMAGE_BYTE_COUNT:
+            return content, "png"
+    # An unconverted JPEG keeps its own quantization, so it neither grows nor visibly degrades.
+    quality = "keep" if image.format == "JPEG" else PAGE_JPEG_QUALITY
+    return encode_image(image, "JPEG", quality=quality, optimize=True), "jpg"
 
 
-def encode_jpeg(image: Image.Image, quality: int) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=True)
-    return output.getvalue()
+def encode_image(image: Image.Image, image_format: str, **options: object) -> bytes:
+    # Pillow lets other threads run while it encodes to a file, but not while it encodes to memory.
+    with TemporaryFile() as output:
+        image.save(output, image_format, **options)
+        output.seek(0)
+        return output.read()

@@ -35,6 +35,8 @@ AMBIGUOUS_ROMAN_NUMERALS = {"i": "1", "v": "5", "vi": "6", "x": "10"}
 SCALE_NUMERATOR = re.compile(r"\b1[/:](?=\d)")
 # The position before the numeral of "mkii" or "zakuiii", but not inside "viii".
 ATTACHED_NUMERAL = re.compile(r"(?<=[a-z][a-hj-uw-z])(?=iii?\b)")
+# Nobody counts the letters of a stretched name such as "Zooooom". "III" is left alone.
+REPEATED_LETTER = re.compile(r"([a-hj-z])\1{2,}")
 # Japanese has no spaces, so a change between ASCII and another script also ends a word.
 WORD = re.compile(r"[a-z0-9]+|[^\W_a-z0-9]+")
 
@@ -48,6 +50,7 @@ def fold_text(text: str) -> str:
 def split_words(text: str) -> list[str]:
     """Return the words of `text`. They never contain punctuation, so no LIKE wildcard either."""
     folded = SCALE_NUMERATOR.sub("", fold_text(text))
+    folded = REPEATED_LETTER.sub(r"\1\1", folded)
     words = WORD.findall(ATTACHED_NUMERAL.sub("-", folded))
     return [ROMAN_NUMERALS.get(word, word) for word in words]
 

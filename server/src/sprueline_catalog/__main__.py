@@ -1,0 +1,4 @@
+from sprueline_catalog.cli import main
+
+if __name__ == "__main__":
+    main()
