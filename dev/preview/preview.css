@@ -50,3 +50,8 @@ textarea {
   font-family: 'JetBrainsMono-Regular';
   src: url('../../src/assets/fonts/JetBrainsMono-Regular.ttf');
 }
+
+/* A phone lets the list lock its scrolling during a drag. A browser decides before the touch. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}
