@@ -63,6 +63,12 @@ def test_jpeg_keeps_its_quality(import_page, fetch_image):
     assert served.quantization == Image.open(BytesIO(source)).quantization
 
 
+@pytest.mark.parametrize("mode", ["L", "CMYK"])
+def test_scanner_jpeg_is_accepted(import_page, fetch_image, mode):
+    page = import_page(encode_image(Image.new(mode, (8, 8)), "JPEG"))
+    assert fetch_image(page["imageUri"]).mode in {"L", "RGB"}
+
+
 def test_photo_is_turned_upright(import_page):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = ROTATED_RIGHT

@@ -28,7 +28,7 @@ IMAGE_THREAD_COUNT = min(os.cpu_count() or 1, 8)
 
 def import_path(writer: CatalogWriter, path: Path, on_progress: ProgressCallback) -> ImportReport:
     report = ImportReport()
-    if path.is_file() and path.suffix.lower() in KIT_LIST_SUFFIXES:
+    if path.suffix.lower() in KIT_LIST_SUFFIXES and not path.is_dir():
         import_kit_list(writer, path, report, on_progress)
     else:
         import_kit_archives(writer, list_kit_archives(path, report), report, on_progress)

@@ -4,6 +4,7 @@ from pathlib import Path
 from tempfile import TemporaryFile
 
 from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 
 from sprueline_catalog import limits
 from sprueline_catalog.image_store import ImageStore
@@ -22,7 +23,7 @@ PIXEL_LIMIT_MESSAGE = f"exceeds the {limits.IMAGE_PIXEL_COUNT // 1_000_000} mega
 
 def store_page(store: ImageStore, page: SourcePage, path: Path) -> ManualPage:
     try:
-        image, source_format = decode_image(path)
+        image, source = decode_image(path)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(f"image {page.image_uri!r} {PIXEL_LIMIT_MESSAGE}") from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -35,26 +36,24 @@ def store_page(store: ImageStore, page: SourcePage, path: Path) -> ManualPage:
     return ManualPage(
         id=page.id,
         page_no=page.page_no,
-        image_uri=store.write_image(*encode_page(image, source_format)),
+        image_uri=store.write_image(*encode_page(image, source)),
         thumbnail_uri=store.write_image(thumbnail_content, "jpg"),
         width=image.width,
         height=image.height,
     )
 
 
-def decode_image(path: Path) -> tuple[Image.Image, str | None]:
-    """Return the upright, opaque pixels of the image at `path`, and its format."""
+def decode_image(path: Path) -> tuple[Image.Image, Image.Image]:
+    """Return the upright, opaque pixels of the image at `path`, and its closed source."""
     with Image.open(path, formats=ACCEPTED_FORMATS) as source:
         if source.width * source.height > limits.IMAGE_PIXEL_COUNT:
             raise Image.DecompressionBombError(PIXEL_LIMIT_MESSAGE)
-        source.load()
-        ImageOps.exif_transpose(source, in_place=True)
-        image = convert_to_opaque(source)
+        image = convert_to_opaque(ImageOps.exif_transpose(source))
     if max(image.size) > max(PAGE_SIZE):
         image = image.convert("RGB")
         image.thumbnail(PAGE_SIZE, Image.Resampling.LANCZOS)
     image.info.clear()
-    return image, source.format
+    return image, source
 
 
 def convert_to_opaque(image: Image.Image) -> Image.Image:
@@ -67,15 +66,16 @@ def convert_to_opaque(image: Image.Image) -> Image.Image:
     return image if image.mode in {"1", "L", "P", "RGB"} else image.convert("RGB")
 
 
-def encode_page(image: Image.Image, source_format: str | None) -> tuple[bytes, str]:
+def encode_page(image: Image.Image, source: Image.Image) -> tuple[bytes, str]:
     """Return the content and file extension. A PNG stays lossless, which keeps line art sharp."""
-    if source_format == "PNG":
+    if source.format == "PNG":
         content = encode_image(image, "PNG")
         if len(content) <= limits.IMAGE_BYTE_COUNT:
             return content, "png"
-    # An unconverted JPEG keeps its own quantization, so it neither grows nor visibly degrades.
-    quality = "keep" if image.format == "JPEG" else PAGE_JPEG_QUALITY
-    return encode_image(image, "JPEG", quality=quality, optimize=True), "jpg"
+    if isinstance(source, JpegImageFile):
+        # With its own quantization tables, a JPEG neither grows nor visibly degrades.
+        return encode_image(image, "JPEG", qtables=source.quantization, optimize=True), "jpg"
+    return encode_image(image, "JPEG", quality=PAGE_JPEG_QUALITY, optimize=True), "jpg"
 
 
 def encode_image(image: Image.Image, image_format: str, **options: object) -> bytes:
