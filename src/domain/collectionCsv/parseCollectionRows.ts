@@ -13,7 +13,7 @@ import { LIMITS } from '@/domain/limits';
 import { EXTRA_CELLS_MESSAGE, hasExtraCells } from '@/domain/table/findTable';
 import { getCell, type TableRow } from '@/domain/table/readRows';
 
-import { parseBuildState } from './buildStates';
+import { parseBuildState, STATUS_LABELS } from './buildStates';
 import {
   type DateOrder,
   type DateReadings,
@@ -35,6 +35,10 @@ export interface CollectionEntry {
   completedAt: string | null;
 }
 
+export interface NumberedEntry extends CollectionEntry {
+  lineNumber: number;
+}
+
 export interface RowMessage {
   lineNumber: number;
   message: string;
@@ -42,7 +46,7 @@ export interface RowMessage {
 
 export interface ParsedCollection {
   /** One for each row, so repeated rows are separate copies. */
-  entries: (CollectionEntry & { lineNumber: number })[];
+  entries: NumberedEntry[];
   /** Rows that are not imported. */
   problems: RowMessage[];
   /** Rows that are imported with a cell shortened or left out. */
@@ -115,21 +119,37 @@ function readDate(
   return timestamp;
 }
 
+function readBuild(
+  reader: RowReader,
+  dateParser: DateParser,
+): Pick<CollectionEntry, 'state' | 'startedAt' | 'completedAt'> {
+  let startedAt = readDate('startedAt', reader, dateParser);
+  let completedAt = readDate('completedAt', reader, dateParser);
+  const impliedState = completedAt ? 'completed' : startedAt ? 'in_progress' : null;
+  const state = readState(reader) ?? impliedState;
+  if (completedAt && state && state !== 'completed') {
+    reader.addNotice(`The completion date is left out: the status is ${STATUS_LABELS[state]}.`);
+    completedAt = null;
+  }
+  if (startedAt && state === 'backlog') {
+    reader.addNotice(`The start date is left out: the status is ${STATUS_LABELS[state]}.`);
+    startedAt = null;
+  }
+  if (startedAt && completedAt && startedAt > completedAt) {
+    reader.addNotice('The start date is after the completion date, and is left out.');
+    startedAt = null;
+  }
+  return { state, startedAt, completedAt };
+}
+
 function readEntry(reader: RowReader, dateParser: DateParser): CollectionEntry {
   const gradeText = reader.getText('grade');
-  const startedAt = readDate('startedAt', reader, dateParser);
-  const completedAt = readDate('completedAt', reader, dateParser);
-  const isReversed = startedAt !== null && completedAt !== null && startedAt > completedAt;
-  if (isReversed) reader.addNotice('The start date is after the completion date, and is left out.');
-  const impliedState = completedAt ? 'completed' : startedAt ? 'in_progress' : null;
   return {
     name: readName(reader),
     grade: gradeText ? parseGrade(gradeText) : null,
     scale: readScale(reader),
-    state: readState(reader) ?? impliedState,
     notes: readNotes(reader),
-    startedAt: isReversed ? null : startedAt,
-    completedAt,
+    ...readBuild(reader, dateParser),
   };
 }
 

@@ -6,6 +6,8 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 export type DateReadings = Record<DateOrder, string | null>;
 
 const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/;
+/** A date cell that lost its format: days since 30 December 1899, here from 1982 to 2064. */
+const SPREADSHEET_SERIAL = /^[3-5]\d{4}$/;
 const TIME_OF_DAY = / \d{1,2}:\d\d(:\d\d)?( ?[ap]m)?$/i;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)\b/i;
@@ -30,6 +32,10 @@ function formatTimestamp(date: Date): string | null {
 export function parseDate(text: string): DateReadings {
   if (ISO_TIMESTAMP.test(text)) {
     const timestamp = formatTimestamp(parseISO(text));
+    return { dayFirst: timestamp, monthFirst: timestamp };
+  }
+  if (SPREADSHEET_SERIAL.test(text)) {
+    const timestamp = formatTimestamp(new Date(1899, 11, 30 + Number(text)));
     return { dayFirst: timestamp, monthFirst: timestamp };
   }
   const dateText = text

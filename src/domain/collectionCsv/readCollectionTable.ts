@@ -1,10 +1,7 @@
-import prettyBytes from 'pretty-bytes';
-
-import { LIMITS } from '@/domain/limits';
-import { exceedsByteCount } from '@/domain/table/exceedsByteCount';
 import { type ColumnAliases, type ColumnMapping, findTable } from '@/domain/table/findTable';
 import {
   detectDelimiter,
+  getCell,
   QUOTE_ERROR_MESSAGE,
   readRows,
   type TableRow,
@@ -73,14 +70,14 @@ const COLUMN_ALIASES: ColumnAliases<CollectionField> = {
   ],
 };
 
+/** Surrounds a table that was copied from a chat or a Markdown page. */
+const MARKDOWN_FENCE_LINE = /^```\w*$/;
+
 /** Reads a Scalemates export or a spreadsheet's CSV, or throws a `UserFacingError`. */
 export function readCollectionTable(text: string): CollectionTable {
-  if (exceedsByteCount(text, LIMITS.csvByteCount)) {
-    throw new UserFacingError(`A CSV file can be up to ${prettyBytes(LIMITS.csvByteCount)}.`);
-  }
   const table = findTable(text, COLUMN_ALIASES, 'name');
   const allRows = table ? [table.header, ...table.rows] : readRows(text, detectDelimiter(text));
-  const [firstRow, ...rows] = allRows;
+  const [firstRow, ...rows] = allRows.filter(row => !MARKDOWN_FENCE_LINE.test(getCell(row, 0)));
   if (!firstRow) throw new UserFacingError('This file is empty.');
   const damagedRow = allRows.find(row => row.hasQuoteError);
   if (damagedRow)

@@ -1,0 +1,100 @@
+import { chunk } from 'es-toolkit';
+import { v7 as createId } from 'uuid';
+
+import { ROWS_PER_STATEMENT } from '@/database/insertRows';
+import type { Database, DatabaseTransaction } from '@/database/schema';
+import { isBuildActive } from '@/domain/build';
+import type { CollectionKit } from '@/domain/collectionCsv/importChoices';
+import { EMPTY_MANUAL, EMPTY_PART_LIST } from '@/domain/kit';
+
+import { insertKits, type NewKit } from './kitRepository';
+
+/** Lists every kit in the order in which it was added. */
+export function listCollectionKits(database: Database): Promise<CollectionKit[]> {
+  return database
+    .selectFrom('kit')
+    .innerJoin('build', 'build.kitId', 'kit.id')
+    .select(['name', 'grade', 'scale', 'state', 'notes', 'startedAt', 'completedAt'])
+    .orderBy('createdAt')
+    .orderBy('kit.id')
+    .execute();
+}
+
+export async function isCatalogKitOwned(database: Database, catalogId: string): Promise<boolean> {
+  const query = database.selectFrom('kit').select('id').where('catalogId', '=', catalogId);
+  return (await query.limit(1).executeTakeFirst()) !== undefined;
+}
+
+export async function isKitCustom(database: Database, kitId: string): Promise<boolean> {
+  const query = database.selectFrom('kit').select('isCustom').where('id', '=', kitId);
+  return (await query.executeTakeFirstOrThrow()).isCustom === 1;
+}
+
+/** Returns when a CSV file with `contentHash` was last imported, or null. */
+export async function findCsvImportTimestamp(
+  database: Database,
+  contentHash: string,
+): Promise<string | null> {
+  const row = await database
+    .selectFrom('csvImport')
+    .select('importedAt')
+    .where('contentHash', '=', contentHash)
+    .executeTakeFirst();
+  return row?.importedAt ?? null;
+}
+
+/** Adds `kits` and records their file in one transaction, which `onProgress` aborts by throwing. */
+export function addCollectionKits(
+  database: Database,
+  { kits, contentHash }: { kits: readonly CollectionKit[]; contentHash: string },
+  onProgress: (addedCount: number) => void,
+): Promise<void> {
+  const importedAt = new Date().toISOString();
+  return database.transaction().execute(async transaction => {
+    let addedCount = 0;
+    for (const batch of chunk(kits, ROWS_PER_STATEMENT)) {
+      const newKits = batch.map(toNewKit);
+      await insertKits(transaction, newKits);
+      await setActivityToStart(transaction, newKits, importedAt);
+      addedCount += batch.length;
+      onProgress(addedCount);
+    }
+    await transaction
+      .insertInto('csvImport')
+      .values({ contentHash, importedAt })
+      .onConflict(conflict => conflict.column('contentHash').doUpdateSet({ importedAt }))
+      .execute();
+  });
+}
+
+function toNewKit({ state, startedAt, completedAt, ...fields }: CollectionKit): NewKit {
+  return {
+    ...fields,
+    ...EMPTY_PART_LIST,
+    ...EMPTY_MANUAL,
+    id: createId(),
+    catalogId: null,
+    isCustom: true,
+    build: { state, startedAt, completedAt },
+  };
+}
+
+/**
+ * A past start is an imported build's last known activity. Without one, `lastActiveAt` stays null,
+ * which sorts last, so that the Continue card keeps the build that the builder really opened.
+ */
+async function setActivityToStart(
+  transaction: DatabaseTransaction,
+  kits: readonly NewKit[],
+  now: string,
+): Promise<void> {
+  const kitIds = kits
+    .filter(({ build }) => build?.startedAt && isBuildActive(build.state) && build.startedAt <= now)
+    .map(kit => kit.id);
+  if (kitIds.length === 0) return;
+  await transaction
+    .updateTable('build')
+    .set(({ ref }) => ({ lastActiveAt: ref('startedAt') }))
+    .where('kitId', 'in', kitIds)
+    .execute();
+}
