@@ -35,8 +35,9 @@ export function useImportFromFile(): () => void {
 
   async function importKit(services: Services, file: ImportFile, directory: string): Promise<void> {
     const paths = { archivePath: file.path, targetDirectory: `${directory}/contents` };
-    const archive = await runLongTask({ title: 'Opening the kit file', isCancellable: true }, task =>
-      openKitArchive(services, paths, task),
+    const archive = await runLongTask(
+      { title: 'Opening the kit file', isCancellable: true },
+      task => openKitArchive(services, paths, task),
     );
     if (!(await confirmRepeatedKit(services, archive))) return;
     await runLongTask({ title: `Adding ${archive.kit.name}`, isCancellable: true }, task =>

@@ -51,7 +51,7 @@ export interface ParsedCollection {
   problems: RowMessage[];
   /** Rows that are imported with a cell shortened or left out. */
   notices: RowMessage[];
-  /** A date such as 01/02/2026. Such dates stay unknown until `dateOrder` is given. */
+  /** A date such as 01/02/2026 whose order the file leaves open. `dateOrder` settles it. */
   ambiguousDate: string | null;
 }
 
@@ -59,6 +59,7 @@ export interface CollectionOptions {
   mapping: CollectionMapping;
   /** False when the table's `firstRow` is a kit. */
   hasHeader?: boolean;
+  /** Applies only where the file's own dates leave the order open. */
   dateOrder?: DateOrder;
 }
 
@@ -171,8 +172,9 @@ export function parseCollectionRows(
   const rows = hasHeader ? table.rows : [table.firstRow, ...table.rows];
   const parseDateOnce = memoize(parseDate);
   const dateTexts = listDateTexts(rows, mapping);
-  const dateOrder = options.dateOrder ?? detectDateOrder(dateTexts.map(parseDateOnce));
-  const ambiguousDate = dateOrder
+  const detectedOrder = detectDateOrder(dateTexts.map(parseDateOnce));
+  const dateOrder = detectedOrder ?? options.dateOrder ?? null;
+  const ambiguousDate = detectedOrder
     ? null
     : (dateTexts.find(text => isAmbiguousDate(parseDateOnce(text))) ?? null);
 

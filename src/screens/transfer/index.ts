@@ -1,1 +1,5 @@
-export const TRANSFER_SCREENS = {};
+import { CollectionImportScreen } from './CollectionImportScreen';
+
+export const TRANSFER_SCREENS = {
+  CollectionImport: CollectionImportScreen,
+};

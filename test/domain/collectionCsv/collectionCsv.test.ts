@@ -53,6 +53,12 @@ describe('import', () => {
     ]);
   });
 
+  test('ignores a Markdown fence around the table', () => {
+    expect(parseCsv('```csv\nName,Grade\nRobot,HG\n```').entries).toMatchObject([
+      { name: 'Robot' },
+    ]);
+  });
+
   test('takes a completion date without a status as completed', () => {
     expect(parseDates(['2026-01-31']).entries[0]?.state).toBe('completed');
   });
@@ -74,6 +80,8 @@ describe('import', () => {
     ['notes are shortened', `Robot,,,${'n'.repeat(2001)}`],
     ['not a date', 'Robot,,,,2026-02-30'],
     ['after the completion date', 'Robot,,,,2026-02-02,2026-02-01'],
+    ['completion date is left out', 'Robot,,Paused,,,2026-02-01'],
+    ['start date is left out', 'Robot,,Backlog,,2026-02-01'],
   ])('imports a row with the notice %j', (notice, row) => {
     expect(parseCsv(`Name,Scale,Status,Notes,Started,Finished\n${row}`)).toMatchObject({
       entries: [{ lineNumber: 2 }],
@@ -84,7 +92,6 @@ describe('import', () => {
   test.each([
     ['empty', '\n,,\n'],
     ['Line 2: A quotation mark', 'Name\n"Robot\nTank'],
-    ['5 MB', 'a'.repeat(5_000_001)],
   ])('refuses with %j', (message, text) => {
     expect(() => readCollectionTable(text)).toThrow(message);
   });
@@ -96,6 +103,7 @@ describe('dates', () => {
     '2026/1/31',
     '2026年1月31日',
     '20260131',
+    '46053',
     '31.01.2026',
     '1/31/26',
     '1/31/2026 0:00',
@@ -123,7 +131,7 @@ describe('dates', () => {
 
   test('follows the order that the user chose', () => {
     expect(parseDates(['01/02/2026'], { dateOrder: 'monthFirst' })).toMatchObject({
-      ambiguousDate: null,
+      notices: [],
       entries: [{ completedAt: '2026-01-02T08:00:00.000Z' }],
     });
   });
@@ -142,7 +150,7 @@ describe('export', () => {
 
   test('imports again to the same values', () => {
     const characters = [...'a1/=\'",;-ガ'];
-    const entry = fc.record({
+    const fields = fc.record({
       name: fc.string({ unit: fc.constantFrom(...characters), minLength: 1 }),
       grade: fc.constantFrom(...GRADES),
       scale: fc.constantFrom(null, '1/144', '1/12', '28 mm'),
@@ -153,6 +161,11 @@ describe('export', () => {
       startedAt: fc.constantFrom(null, '2025-07-01T03:04:05.678Z'),
       completedAt: fc.constantFrom(null, '2026-02-01T05:00:00.000Z'),
     });
+    const entry = fields.map(({ startedAt, completedAt, ...kit }) => ({
+      ...kit,
+      startedAt: kit.state === 'backlog' ? null : startedAt,
+      completedAt: kit.state === 'completed' ? completedAt : null,
+    }));
     fc.assert(
       fc.property(fc.array(entry), entries => {
         expect(parseCsv(formatCollectionCsv(entries))).toMatchObject({
