@@ -7,7 +7,7 @@ import type { DatabaseFile, SqlConnection } from '@/platform/DatabaseFile';
  * A write-ahead log with `synchronous = full` reaches the disk at every commit, so an acknowledged
  * write survives a power loss. `fullfsync` makes that true on iOS too.
  */
-const CONNECTION_PRAGMAS = [
+export const CONNECTION_PRAGMAS = [
   'pragma foreign_keys = on',
   'pragma journal_mode = wal',
   'pragma synchronous = full',
