@@ -8,4 +8,6 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  // Bundles only the Paper components that the app imports.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

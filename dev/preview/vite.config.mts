@@ -35,5 +35,5 @@ export default defineConfig({
   plugins: [transformWorklets(), rnw()],
   resolve: { tsconfigPaths: true },
   optimizeDeps: { rolldownOptions: { plugins: [transformWorklets()] } },
-  build: { chunkSizeWarningLimit: Infinity },
+  build: { chunkSizeWarningLimit: Infinity, rolldownOptions: { checks: { pluginTimings: false } } },
 });

@@ -8,6 +8,8 @@ import { LOCAL_DIRECTORY, PROJECT_ROOT } from './settings';
 
 const PLATFORMS = ['android', 'ios'];
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'e2e', 'bench'];
+/** A release bundle needs an https address. These bundles are never run, so it is not contacted. */
+const CATALOG_URL = 'https://catalog.example.com';
 const OUTPUT_DIRECTORY = path.join(LOCAL_DIRECTORY, 'bundles');
 
 // The same locations that React Native's Gradle plugin uses.
@@ -33,11 +35,15 @@ async function checkBundle(platform: string): Promise<void> {
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
 
-  await runCommand('npx', [
-    ...['react-native', 'bundle', '--platform', platform, '--entry-file', 'index.js'],
-    ...['--dev', 'false', '--minify', 'false'],
-    ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
-  ]);
+  await runCommand(
+    'npx',
+    [
+      ...['react-native', 'bundle', '--platform', platform, '--entry-file', 'index.js'],
+      ...['--dev', 'false', '--minify', 'false'],
+      ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
+    ],
+    { env: { CATALOG_URL } },
+  );
 
   const modulePaths = await readModulePaths(sourceMapPath);
   if (!modulePaths.includes('index.js')) {
