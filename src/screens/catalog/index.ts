@@ -1,1 +1,5 @@
-export const CATALOG_SCREENS = {};
+import { CatalogKitScreen } from './CatalogKitScreen';
+
+export const CATALOG_SCREENS = {
+  CatalogKit: CatalogKitScreen,
+};
