@@ -1,5 +1,9 @@
+from collections.abc import Awaitable, Callable
+from typing import TypeVar
+
 from sqlalchemy import URL, Engine, create_engine, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.pool import NullPool
 
 from sprueline_catalog.settings import DatabaseSettings
@@ -8,6 +12,8 @@ CONNECT_TIMEOUT_SECONDS = 3
 NETWORK_TIMEOUT_MILLISECONDS = 5_000
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 5
+
+Result = TypeVar("Result")
 
 
 def build_url(settings: DatabaseSettings) -> URL:
@@ -29,7 +35,7 @@ def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
+        skip_autocommit_rollback=True,
         # Parameters hold search text, which must not reach a log through an exception.
         hide_parameters=True,
         connect_args={
@@ -39,3 +45,20 @@ def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
             "prepare_threshold": None,
         },
     )
+
+
+async def run_read(
+    engine: AsyncEngine, read: Callable[[AsyncConnection], Awaitable[Result]]
+) -> Result:
+    """Run `read`, and once more if the server had closed the pooled connection.
+
+    This recovers as pool_pre_ping does, without its extra round trip in every request.
+    """
+    try:
+        async with engine.connect() as connection:
+            return await read(connection)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+    async with engine.connect() as connection:
+        return await read(connection)

@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from sprueline_catalog import limits
+from sprueline_catalog.database import run_read
 from sprueline_catalog.schemas import (
     CATALOG_ID_PATTERN,
     CatalogKit,
@@ -20,6 +21,7 @@ from sprueline_catalog.tables import kit_documents, kits
 
 DEFAULT_RESULT_COUNT = 20
 
+SELECT_ANY_KIT = select(kits.c.catalog_id).limit(1)
 SELECT_DOCUMENT = select(kit_documents.c.json_digest, kit_documents.c.compressed_json).where(
     kit_documents.c.catalog_id == bindparam("catalog_id")
 )
@@ -37,8 +39,7 @@ def get_engine(request: Request) -> AsyncEngine:
 @router.get("/health", operation_id="getHealth")
 async def get_health(request: Request) -> Health:
     """Succeeds when the migrated database answers."""
-    async with get_engine(request).connect() as connection:
-        await connection.execute(select(kits.c.catalog_id).limit(1))
+    await run_read(get_engine(request), lambda connection: connection.execute(SELECT_ANY_KIT))
     return Health(status="ok")
 
 
@@ -51,8 +52,9 @@ async def search_catalog(
     offset: Annotated[int, Query(ge=0, le=limits.RESULT_OFFSET)] = 0,
 ) -> list[KitSummary]:
     """Lists the kits that match `q`, closest first, or all kits by name when `q` is empty."""
-    async with get_engine(request).connect() as connection:
-        return await search_kits(connection, q, grade, limit, offset)
+    return await run_read(
+        get_engine(request), lambda connection: search_kits(connection, q, grade, limit, offset)
+    )
 
 
 @router.get(
@@ -72,8 +74,10 @@ async def get_catalog_kit(
     ],
 ) -> Response:
     """Returns a kit's whole definition."""
-    async with get_engine(request).connect() as connection:
-        result = await connection.execute(SELECT_DOCUMENT, {"catalog_id": catalog_id})
+    result = await run_read(
+        get_engine(request),
+        lambda connection: connection.execute(SELECT_DOCUMENT, {"catalog_id": catalog_id}),
+    )
     document = result.one_or_none()
     if document is None:
         raise HTTPException(status.HTTP_404_NOT_FOUND, f"No kit has catalogId {catalog_id}.")
