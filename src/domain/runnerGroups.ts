@@ -1,12 +1,10 @@
 import { groupBy } from 'es-toolkit';
 
 import type { Runner } from './kit';
-import { type PartEntry, sumQuantity } from './partIndex';
+import { type PartEntry, type PartIndex, sumQuantity } from './partIndex';
 
 /** One part, with its entry in each of the sections that are listed. */
-export interface PartGroup {
-  partId: string;
-  label: string;
+export interface PartGroup extends Pick<PartEntry, 'partId' | 'label' | 'runner' | 'number'> {
   entries: PartEntry[];
   totalQuantity: number;
 }
@@ -23,10 +21,24 @@ export function groupByRunner(
   runners: readonly Runner[],
   entries: readonly PartEntry[],
 ): RunnerGroup[] {
+  return createRunnerGroups(runners, entries).filter(group => group.entries.length > 0);
+}
+
+/** Groups the whole kit. A runner that no section uses has a group without parts. */
+export function groupKitByRunner({ runners, sections }: PartIndex): RunnerGroup[] {
+  return createRunnerGroups(
+    runners,
+    sections.flatMap(section => section.entries),
+  );
+}
+
+function createRunnerGroups(
+  runners: readonly Runner[],
+  entries: readonly PartEntry[],
+): RunnerGroup[] {
   const entriesByRunnerId = groupBy(entries, entry => entry.runner.id);
-  return runners.flatMap(runner => {
-    const runnerEntries = entriesByRunnerId[runner.id];
-    if (runnerEntries === undefined) return [];
+  return runners.map(runner => {
+    const runnerEntries = entriesByRunnerId[runner.id] ?? [];
     return {
       runner,
       entries: runnerEntries,
@@ -38,12 +50,19 @@ export function groupByRunner(
 
 function groupByPart(runnerEntries: readonly PartEntry[]): PartGroup[] {
   const parts = new Map<string, PartGroup>();
-  for (const entry of [...runnerEntries].sort((left, right) => left.number - right.number)) {
-    const { partId, label } = entry;
-    const part = parts.get(partId) ?? { partId, label, entries: [], totalQuantity: 0 };
+  for (const entry of runnerEntries) {
+    const { partId, label, runner, number } = entry;
+    const part = parts.get(partId) ?? {
+      partId,
+      label,
+      runner,
+      number,
+      entries: [],
+      totalQuantity: 0,
+    };
     part.entries.push(entry);
     part.totalQuantity += entry.quantity;
     parts.set(partId, part);
   }
-  return [...parts.values()];
+  return [...parts.values()].sort((left, right) => left.number - right.number);
 }

@@ -12,12 +12,13 @@ import {
   applyPartProgressUpdate,
   type BuildProgress,
   countDoneSections,
-  getPartProgress,
   getSectionProgress,
   markSection,
   type PartFlag,
+  type PartProgressUpdate,
   type PartTarget,
 } from '@/domain/progress';
+import { createFlagUpdate, createToggleUpdate } from '@/domain/progressUpdates';
 import type { Services } from '@/services/Services';
 import { hideUndoToast, requestConfirmation, showUndoToast } from '@/stores/useOverlayStore';
 
@@ -45,6 +46,12 @@ interface ProgressContext {
   completeBuild(buildId: string): void;
 }
 
+interface ProgressChange {
+  progress: BuildProgress;
+  write(): Promise<void>;
+  offerUndo?(): void;
+}
+
 /** The returned object keeps its identity across ticks, so that memoized rows can take it. */
 export function useProgressActions({ build, partIndex }: BuildData): ProgressActions {
   const services = useServices();
@@ -68,71 +75,71 @@ export function useProgressActions({ build, partIndex }: BuildData): ProgressAct
 }
 
 function createProgressActions(context: ProgressContext): ProgressActions {
-  const { buildId, partIndex } = context;
+  const { buildId, partIndex, readProgress } = context;
   const { database, device } = context.services;
 
-  function setPartFlag(candidates: readonly PartTarget[], flag: PartFlag, value: boolean): void {
-    const progress = context.readProgress();
-    const targets = candidates.filter(target => getPartProgress(progress, target)[flag] !== value);
-    const update = { targets, flag, value };
-    if (targets.length === 0) return;
-    void commitProgress(context, applyPartProgressUpdate(progress, partIndex, update), () =>
-      updatePartProgress(database, buildId, update),
-    );
+  function commitUpdate(update: PartProgressUpdate, offerUndo?: () => void): void {
+    if (update.targets.length === 0) return;
+    void commitChange(context, {
+      progress: applyPartProgressUpdate(readProgress(), partIndex, update),
+      write: () => updatePartProgress(database, buildId, update),
+      offerUndo,
+    });
     device.playLightHaptic();
   }
 
-  function offerUndo(message: string, previous: BuildProgress, sectionIds: string[]): void {
+  /** Captures the sections as they are now, so it must be called before the change. */
+  function prepareUndo(message: string, sectionIds: string[]): () => void {
     const snapshot = Object.fromEntries(
-      sectionIds.map(id => [id, getSectionProgress(previous, id)]),
+      sectionIds.map(id => [id, getSectionProgress(readProgress(), id)]),
     );
-    showUndoToast(message, () => {
-      void commitProgress(context, { ...context.readProgress(), ...snapshot }, () =>
-        restoreSectionProgress(database, buildId, snapshot),
-      );
-    });
+    const undo = (): void =>
+      void commitChange(context, {
+        progress: { ...readProgress(), ...snapshot },
+        write: () => restoreSectionProgress(database, buildId, snapshot),
+      });
+    return () => showUndoToast(message, undo);
   }
 
   return {
     togglePartFlag(targets, flag) {
-      const progress = context.readProgress();
-      const areAllTicked = targets.every(target => getPartProgress(progress, target)[flag]);
-      setPartFlag(targets, flag, !areAllTicked);
+      commitUpdate(createToggleUpdate(readProgress(), targets, flag));
     },
 
     markAllCut(targets) {
-      const previous = context.readProgress();
-      setPartFlag(targets, 'cut', true);
-      const sectionIds = uniq(targets.map(target => target.sectionId));
-      offerUndo('All parts marked cut', previous, sectionIds);
+      const update = createFlagUpdate(readProgress(), { targets, flag: 'cut', value: true });
+      const sectionIds = uniq(update.targets.map(target => target.sectionId));
+      commitUpdate(update, prepareUndo('All parts marked cut', sectionIds));
     },
 
     markSectionDone(sectionId, isDone) {
-      const previous = context.readProgress();
+      const previous = readProgress();
       const section = markSection(getSectionProgress(previous, sectionId), isDone);
-      void commitProgress(context, { ...previous, [sectionId]: section }, () =>
-        setSectionDone(database, buildId, sectionId, isDone),
-      );
-      if (isDone) offerUndo('Section marked done', previous, [sectionId]);
+      void commitChange(context, {
+        progress: { ...previous, [sectionId]: section },
+        write: () => setSectionDone(database, buildId, sectionId, isDone),
+        offerUndo: isDone ? prepareUndo('Section marked done', [sectionId]) : undefined,
+      });
     },
   };
 }
 
-/** Shows `progress` at once and then stores it. A failure returns to the stored state. */
-async function commitProgress(
+/** Shows the change at once and then stores it. A failure returns to the stored state. */
+async function commitChange(
   context: ProgressContext,
-  progress: BuildProgress,
-  write: () => Promise<void>,
+  { progress, write, offerUndo }: ProgressChange,
 ): Promise<void> {
   const { queryClient, services, buildId } = context;
   const queryKey = buildKeys.progress(buildId);
-  const wasAllDone = areAllSectionsDone(context, context.readProgress());
+  const finishesLastSection =
+    areAllSectionsDone(context, progress) && !areAllSectionsDone(context, context.readProgress());
 
   // A read that started before this write would overwrite it, so the read is repeated afterwards.
   const wasReading = queryClient.isFetching({ queryKey }) > 0;
   if (wasReading) void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, progress);
   hideUndoToast();
+  if (!finishesLastSection) offerUndo?.();
 
   try {
     await write();
@@ -144,17 +151,17 @@ async function commitProgress(
   if (wasReading) await queryClient.invalidateQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey: COLLECTION_KEY });
 
-  if (!wasAllDone && areAllSectionsDone(context, progress)) await offerCompletion(context);
+  if (finishesLastSection) await offerCompletion(context, offerUndo);
 }
 
 function areAllSectionsDone({ partIndex }: ProgressContext, progress: BuildProgress): boolean {
   return countDoneSections(progress) === partIndex.sections.length;
 }
 
-async function offerCompletion(context: ProgressContext): Promise<void> {
+/** The undo waits for the answer, because it would expire while the dialog is open. */
+async function offerCompletion(context: ProgressContext, offerUndo?: () => void): Promise<void> {
   // A later tap may have unticked a part while the write was pending.
   if (!areAllSectionsDone(context, context.readProgress())) return;
-  hideUndoToast();
   const isConfirmed = await requestConfirmation({
     title: 'Complete this build?',
     message: `${context.kitName} is at 100%. Every section is done.`,
@@ -162,4 +169,5 @@ async function offerCompletion(context: ProgressContext): Promise<void> {
     dismissLabel: 'Not yet',
   });
   if (isConfirmed) context.completeBuild(context.buildId);
+  else offerUndo?.();
 }

@@ -1,85 +1,161 @@
 import { FlashList } from '@shopify/flash-list';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Eye from 'lucide-react-native/icons/eye';
 import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { QueryContent } from '@/components/common/QueryContent';
 import { LIST_PADDING } from '@/components/common/ScrollContent';
 import { isBuildActive } from '@/domain/build';
+import { createChecklistItems, findScrollIndex, isPartGroupDone } from '@/domain/checklist';
+import { formatCount } from '@/domain/formatText';
+import type { BuildDefects } from '@/domain/partDefect';
 import type { PartEntry } from '@/domain/partIndex';
-import { type BuildProgress, isPartDone } from '@/domain/progress';
-import { groupByRunner, type PartGroup, type RunnerGroup } from '@/domain/runnerGroups';
+import { groupByRunner, type PartGroup } from '@/domain/runnerGroups';
 import { type BuildData, useProgressReader } from '@/hooks/useBuild';
+import { useDefects } from '@/hooks/useDefects';
+import { useHiddenParts } from '@/hooks/useHiddenParts';
+import { usePreference } from '@/hooks/usePreferences';
 import type { ProgressActions } from '@/hooks/useProgressActions';
+import { SPACING } from '@/theme/metrics';
 
+import { NoPartsState } from './NoPartsState';
 import { PartRow } from './PartRow';
+import { PartSheet } from './PartSheet';
 import { RunnerHeader } from './RunnerHeader';
-
-type ChecklistItem =
-  | { type: 'runner'; key: string; group: RunnerGroup }
-  | { type: 'part'; key: string; part: PartGroup; isLast: boolean };
 
 interface PartChecklistProps extends BuildData {
   entries: readonly PartEntry[];
   actions: ProgressActions;
+  /** This part is scrolled into view and is never hidden. */
+  highlightedPartId?: string;
   describePart(part: PartGroup): string | null;
 }
 
+interface ChecklistRowsProps extends PartChecklistProps {
+  defects: BuildDefects;
+  hidesDoneParts: boolean;
+  onShowDoneParts(): void;
+  onOpenPart(part: PartGroup): void;
+}
+
 /** Lists parts by runner, and opens at the first one that is not done. */
-export function PartChecklist({
-  build,
+export function PartChecklist(props: PartChecklistProps): ReactElement {
+  const { build, partIndex, entries } = props;
+  const defectsQuery = useDefects(build.buildId);
+  const [hidesDoneParts, setHidesDoneParts] = usePreference('hidesDoneParts');
+  const [openPart, setOpenPart] = useState<PartGroup | null>(null);
+
+  if (entries.length === 0) return <NoPartsState kitId={build.kitId} />;
+  return (
+    <QueryContent query={defectsQuery}>
+      {defects => (
+        <>
+          <ChecklistRows
+            key={String(hidesDoneParts)}
+            {...props}
+            defects={defects}
+            hidesDoneParts={hidesDoneParts}
+            onShowDoneParts={() => setHidesDoneParts(false)}
+            onOpenPart={setOpenPart}
+          />
+          {openPart && (
+            <PartSheet
+              build={build}
+              partIndex={partIndex}
+              part={openPart}
+              defect={defects[openPart.partId]}
+              onDismiss={() => setOpenPart(null)}
+            />
+          )}
+        </>
+      )}
+    </QueryContent>
+  );
+}
+
+function ChecklistRows({
+  build: { buildId, state },
   partIndex,
   entries,
   actions,
+  highlightedPartId,
   describePart,
-}: PartChecklistProps): ReactElement {
-  const { buildId } = build;
+  defects,
+  hidesDoneParts,
+  onShowDoneParts,
+  onOpenPart,
+}: ChecklistRowsProps): ReactElement {
   const readProgress = useProgressReader(buildId);
-  const items = useMemo(
-    () => groupByRunner(partIndex.runners, entries).flatMap(createItems),
-    [partIndex, entries],
-  );
-  const [initialScrollIndex] = useState(() => findInitialIndex(items, readProgress()));
+  const groups = useMemo(() => groupByRunner(partIndex.runners, entries), [partIndex, entries]);
+  const hideableParts = useMemo(() => {
+    if (!hidesDoneParts) return [];
+    return groups.flatMap(group => group.parts).filter(part => part.partId !== highlightedPartId);
+  }, [groups, hidesDoneParts, highlightedPartId]);
+  const { hiddenPartIds, isTapLocked } = useHiddenParts(buildId, hideableParts);
+  const items = useMemo(() => createChecklistItems(groups, hiddenPartIds), [groups, hiddenPartIds]);
+  const [initialIndex] = useState(() => {
+    const progress = readProgress();
+    return findScrollIndex(items, part =>
+      highlightedPartId ? part.partId === highlightedPartId : !isPartGroupDone(progress, part),
+    );
+  });
 
-  return (
-    <FlashList
-      data={items}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      initialScrollIndex={initialScrollIndex}
-      contentContainerStyle={LIST_PADDING}
-      renderItem={({ item }) =>
-        item.type === 'runner' ? (
-          <RunnerHeader buildId={buildId} group={item.group} />
-        ) : (
-          <PartRow
-            buildId={buildId}
-            part={item.part}
-            note={describePart(item.part)}
-            isLast={item.isLast}
-            isReadOnly={!isBuildActive(build.state)}
-            actions={actions}
-          />
-        )
-      }
+  const showButton = (
+    <Button
+      label={`Show ${formatCount(hiddenPartIds.size, 'finished part')}`}
+      icon={Eye}
+      variant="link"
+      style={styles.showButton}
+      onPress={onShowDoneParts}
     />
   );
-}
-
-function createItems(group: RunnerGroup): ChecklistItem[] {
-  const lastPart = group.parts.at(-1);
-  return [
-    { type: 'runner', key: group.runner.id, group },
-    ...group.parts.map((part): ChecklistItem => ({
-      type: 'part',
-      key: part.partId,
-      part,
-      isLast: part === lastPart,
-    })),
-  ];
-}
-
-/** Points one item above the first open part, which shows its runner or the previous part. */
-function findInitialIndex(items: ChecklistItem[], progress: BuildProgress): number | undefined {
-  const openIndex = items.findIndex(
-    item => item.type === 'part' && item.part.entries.some(entry => !isPartDone(progress, entry)),
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon={CheckCheck}
+        title="All cut and cleaned"
+        message="Every part here is ready to assemble."
+      >
+        {showButton}
+      </EmptyState>
+    );
+  }
+  return (
+    <View style={[styles.list, isTapLocked && styles.locked]}>
+      <FlashList
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        contentContainerStyle={LIST_PADDING}
+        ListFooterComponent={hiddenPartIds.size > 0 ? showButton : null}
+        renderItem={({ item }) =>
+          item.type === 'runner' ? (
+            <RunnerHeader buildId={buildId} group={item.group} />
+          ) : (
+            <PartRow
+              buildId={buildId}
+              part={item.part}
+              note={describePart(item.part)}
+              defectKind={defects[item.key]?.kind}
+              isHighlighted={item.key === highlightedPartId}
+              isLast={item.isLast}
+              isReadOnly={!isBuildActive(state)}
+              actions={actions}
+              onOpen={onOpenPart}
+            />
+          )
+        }
+      />
+    </View>
   );
-  return openIndex > 1 ? openIndex - 1 : undefined;
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  locked: { pointerEvents: 'box-only' },
+  showButton: { marginTop: SPACING.xs },
+});

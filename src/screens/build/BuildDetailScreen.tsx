@@ -1,6 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Play from 'lucide-react-native/icons/play';
@@ -9,16 +8,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { BuildMainAction } from '@/components/build/BuildMainAction';
 import { BuildOverview } from '@/components/build/BuildOverview';
+import { BuildShortcuts } from '@/components/build/BuildShortcuts';
+import { DefectSummaryRow } from '@/components/build/DefectSummaryRow';
 import { SectionRow } from '@/components/build/SectionRow';
 import { DoubleRule } from '@/components/common/DoubleRule';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { PrimaryButton } from '@/components/common/PrimaryButton';
 import { QueryContent } from '@/components/common/QueryContent';
-import { Row } from '@/components/common/Row';
 import { Screen, ScreenFooter } from '@/components/common/Screen';
 import { LIST_PADDING } from '@/components/common/ScrollContent';
-import { ShortcutTile } from '@/components/common/ShortcutTile';
 import { StackHeader } from '@/components/common/StackHeader';
 import { isBuildActive } from '@/domain/build';
 import { findResumeSection } from '@/domain/progress';
@@ -74,13 +73,8 @@ function BuildDetail({ build, partIndex }: BuildData): ReactElement {
           <View style={styles.header}>
             <BuildOverview build={build} />
             <DoubleRule />
-            <Row>
-              <ShortcutTile
-                label="Manual"
-                icon={BookOpen}
-                onPress={() => navigation.navigate('Manual', { buildId })}
-              />
-            </Row>
+            <BuildShortcuts build={build} />
+            <DefectSummaryRow build={build} partIndex={partIndex} />
           </View>
         }
         ListEmptyComponent={

@@ -14,6 +14,7 @@ import { Screen, ScreenFooter } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { PartChecklist } from '@/components/parts/PartChecklist';
 import { SectionToolbar } from '@/components/parts/SectionToolbar';
+import { isBuildActive } from '@/domain/build';
 import { joinDetails } from '@/domain/formatText';
 import type { IndexedSection, PartIndex } from '@/domain/partIndex';
 import { findNextOpenSection } from '@/domain/progress';
@@ -23,10 +24,11 @@ import { useProgressActions } from '@/hooks/useProgressActions';
 
 type SectionPartsProps = BuildData & { section: IndexedSection };
 
+/** Opens at the part with `partId` if that is given. */
 export function SectionPartsScreen({
   route,
-}: StaticScreenProps<{ buildId: string; sectionId: string }>): ReactElement {
-  const { buildId, sectionId } = route.params;
+}: StaticScreenProps<{ buildId: string; sectionId: string; partId?: string }>): ReactElement {
+  const { buildId, sectionId, partId } = route.params;
   const buildQuery = useBuildData(buildId);
   useKeepAwake();
   return (
@@ -35,19 +37,27 @@ export function SectionPartsScreen({
         {data => {
           const section = data.partIndex.sectionsById.get(sectionId);
           if (section === undefined) return <RemovedSection />;
-          return <SectionParts key={sectionId} {...data} section={section} />;
+          // Reopening a build counts as opening the section, which records it as the current one.
+          const key = [sectionId, partId, isBuildActive(data.build.state)].join();
+          return <SectionParts key={key} {...data} section={section} partId={partId} />;
         }}
       </QueryContent>
     </Screen>
   );
 }
 
-function SectionParts({ build, partIndex, section }: SectionPartsProps): ReactElement {
+function SectionParts({
+  build,
+  partIndex,
+  section,
+  partId,
+}: SectionPartsProps & { partId?: string }): ReactElement {
   const navigation = useNavigation();
   const { buildId } = build;
   const actions = useProgressActions({ build, partIndex });
   useRecordActivity(buildId, section.id);
   const position = `section ${section.sectionNo} of ${partIndex.sections.length}`;
+  const nextButton = <NextSectionButton build={build} partIndex={partIndex} section={section} />;
 
   return (
     <>
@@ -58,23 +68,21 @@ function SectionParts({ build, partIndex, section }: SectionPartsProps): ReactEl
           onPress={() => navigation.navigate('Manual', { buildId, sectionId: section.id })}
         />
       </StackHeader>
-      <SectionToolbar
-        buildId={buildId}
-        buildState={build.state}
-        section={section}
-        actions={actions}
-      />
+      <SectionToolbar build={build} section={section} actions={actions} />
       <PartChecklist
         build={build}
         partIndex={partIndex}
         entries={section.entries}
         actions={actions}
+        highlightedPartId={partId}
         describePart={part => describeOtherSections(partIndex, part.partId, section.id)}
       />
       <ScreenFooter>
-        <BuildMainAction build={build}>
-          <NextSectionButton build={build} partIndex={partIndex} section={section} />
-        </BuildMainAction>
+        {isBuildActive(build.state) ? (
+          <BuildMainAction build={build}>{nextButton}</BuildMainAction>
+        ) : (
+          nextButton
+        )}
       </ScreenFooter>
     </>
   );
@@ -84,7 +92,10 @@ function NextSectionButton({ build, partIndex, section }: SectionPartsProps): Re
   const navigation = useNavigation();
   const { buildId } = build;
   const next = useProgress(buildId, progress => {
-    const nextSection = findNextOpenSection(partIndex, progress, section);
+    // A build that cannot be ticked is browsed in order. `sectionNo` counts from 1.
+    const nextSection = isBuildActive(build.state)
+      ? findNextOpenSection(partIndex, progress, section)
+      : partIndex.sections[section.sectionNo];
     return nextSection ? { id: nextSection.id, name: nextSection.name } : null;
   });
 
@@ -96,7 +107,9 @@ function NextSectionButton({ build, partIndex, section }: SectionPartsProps): Re
     <PrimaryButton
       label={`Next: ${next.name}`}
       icon={ArrowRight}
-      onPress={() => navigation.dispatch(CommonActions.setParams({ sectionId: next.id }))}
+      onPress={() =>
+        navigation.dispatch(CommonActions.setParams({ sectionId: next.id, partId: undefined }))
+      }
     />
   );
 }
