@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { PercentBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
 import { StatusChip } from '@/components/common/StatusChip';
 import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { GradeBadge } from '@/components/kit/GradeBadge';
 import { KitCover } from '@/components/kit/KitCover';
 import { getBuildPercent } from '@/domain/buildSummary';
@@ -14,10 +16,16 @@ import { type BuildData, useProgress } from '@/hooks/useBuild';
 import { SPACING } from '@/theme/metrics';
 
 export function BuildOverview({ build }: Pick<BuildData, 'build'>): ReactElement {
+  const navigation = useNavigation();
   const doneSectionCount = useProgress(build.buildId, countDoneSections);
   return (
     <Row style={styles.overview}>
-      <KitCover name={build.name} grade={build.grade} coverUri={build.coverUri} size={96} />
+      <Touchable
+        aria-label="Cover photo"
+        onPress={() => navigation.navigate('KitDetails', { buildId: build.buildId })}
+      >
+        <KitCover name={build.name} grade={build.grade} coverUri={build.coverUri} size={96} />
+      </Touchable>
       <View style={styles.texts}>
         <Text role="heading" variant="title" numberOfLines={4} isCompact>
           {build.name}

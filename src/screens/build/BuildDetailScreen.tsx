@@ -10,6 +10,7 @@ import { BuildMainAction } from '@/components/build/BuildMainAction';
 import { BuildOverview } from '@/components/build/BuildOverview';
 import { BuildShortcuts } from '@/components/build/BuildShortcuts';
 import { DefectSummaryRow } from '@/components/build/DefectSummaryRow';
+import { KitNotesRow } from '@/components/build/KitNotesRow';
 import { SectionRow } from '@/components/build/SectionRow';
 import { DoubleRule } from '@/components/common/DoubleRule';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -69,11 +70,13 @@ function BuildDetail({ build, partIndex }: BuildData): ReactElement {
           />
         )}
         contentContainerStyle={LIST_PADDING}
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.header}>
             <BuildOverview build={build} />
             <DoubleRule />
             <BuildShortcuts build={build} />
+            <KitNotesRow build={build} />
             <DefectSummaryRow build={build} partIndex={partIndex} />
           </View>
         }
