@@ -1,7 +1,22 @@
+import { createNativeStackScreen } from '@react-navigation/native-stack';
+
 import { ManualPagesScreen } from './ManualPagesScreen';
 import { ManualScreen } from './ManualScreen';
+import { ManualStepEditorScreen } from './ManualStepEditorScreen';
+import { ManualStepsScreen } from './ManualStepsScreen';
+
+// From iOS 26 a swipe anywhere goes back, which would take over page swipes and crop drags.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export const MANUAL_SCREENS = {
-  Manual: ManualScreen,
+  Manual: createNativeStackScreen({
+    screen: ManualScreen,
+    options: { ...EDGE_SWIPE_ONLY, orientation: 'all' },
+  }),
   ManualPages: ManualPagesScreen,
+  ManualSteps: ManualStepsScreen,
+  ManualStepEditor: createNativeStackScreen({
+    screen: ManualStepEditorScreen,
+    options: EDGE_SWIPE_ONLY,
+  }),
 };

@@ -1,0 +1,36 @@
+import type { Locator } from '@playwright/test';
+
+const MOVE_COUNT = 8;
+const FRAME_MS = 16;
+
+/** Fractions of an element's width and height. */
+type Point = [x: number, y: number];
+type Path = [start: Point, end: Point];
+
+/** Moves one finger along each path at the same time, with real touch events. */
+export async function dragFingers(locator: Locator, ...paths: Path[]) {
+  const page = locator.page();
+  const box = (await locator.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+  for (let move = 0; move <= MOVE_COUNT; move += 1) {
+    const fraction = move / MOVE_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: move === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: paths.map(([[startX, startY], [endX, endY]], id) => ({
+        id,
+        x: box.x + box.width * (startX + (endX - startX) * fraction),
+        y: box.y + box.height * (startY + (endY - startY) * fraction),
+      })),
+    });
+    await page.waitForTimeout(FRAME_MS);
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+export async function doubleTap(locator: Locator) {
+  const box = (await locator.boundingBox())!;
+  const tap = () => locator.page().touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+  await tap();
+  await tap();
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import { Gallery, type GalleryRefType, type PanGestureEvent } from 'react-native-zoom-toolkit';
+
+import { SPACING } from '@/theme/metrics';
+
+/** The current item and its two neighbours. No other full-size image is in memory. */
+const MOUNTED_ITEM_COUNT = 3;
+const MAX_SCALE = 4;
+const MIN_SWIPE_DISTANCE = 56;
+
+interface ZoomPagerProps<Item> {
+  items: Item[];
+  index: number;
+  renderItem(item: Item, index: number): ReactElement;
+  /** Can receive an index one past either end. */
+  onSwipe(index: number): void;
+}
+
+/** Pinch and double-tap zoom with page swipes, controlled by `index`. */
+export function ZoomPager<Item>({
+  items,
+  index,
+  renderItem,
+  onSwipe,
+}: ZoomPagerProps<Item>): ReactElement {
+  const gallery = useRef<GalleryRefType>(null);
+  const galleryIndex = useRef(index);
+  const isSwipePending = useRef(false);
+  // Gallery keeps the callbacks of its first render.
+  const latestOnSwipe = useRef(onSwipe);
+  useLayoutEffect(() => {
+    latestOnSwipe.current = onSwipe;
+  });
+
+  useLayoutEffect(() => {
+    if (galleryIndex.current === index) return;
+    galleryIndex.current = index;
+    isSwipePending.current = false;
+    gallery.current?.setIndex(index);
+  }, [index]);
+
+  const startSwipe = useCallback(() => {
+    isSwipePending.current = true;
+  }, []);
+
+  // Gallery also reports each `setIndex`, late enough to undo a second tap on Next.
+  const completeSwipe = useCallback((newIndex: number) => {
+    if (!isSwipePending.current) return;
+    galleryIndex.current = newIndex;
+    latestOnSwipe.current(newIndex);
+  }, []);
+
+  // Gallery turns the page only for a flick within 175 ms, or for a drag across half its width.
+  const completeShortSwipe = useCallback(({ translationX }: PanGestureEvent) => {
+    const state = gallery.current?.getState();
+    const distance = Math.abs(translationX);
+    if (state?.scale !== 1 || distance < MIN_SWIPE_DISTANCE) return;
+    if (distance > (state.containerSize.width + SPACING.base) / 2) return;
+    latestOnSwipe.current(galleryIndex.current - Math.sign(translationX));
+  }, []);
+
+  return (
+    <Gallery
+      ref={gallery}
+      data={items}
+      initialIndex={index}
+      windowSize={MOUNTED_ITEM_COUNT}
+      gap={SPACING.base}
+      maxScale={MAX_SCALE}
+      // "bounce" disables swipes until its animation finishes, and a page turn cancels that.
+      scaleMode="clamp"
+      tapOnEdgeToItem={false}
+      renderItem={renderItem}
+      onPanStart={startSwipe}
+      onPanEnd={completeShortSwipe}
+      onIndexChange={completeSwipe}
+    />
+  );
+}

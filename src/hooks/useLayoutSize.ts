@@ -1,0 +1,18 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns a view's size, which is null until its first layout, and its `onLayout` handler. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+  const updateSize = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+    const { width, height } = nativeEvent.layout;
+    // A covered screen can report an empty layout.
+    if (width > 0 && height > 0) setSize({ width, height });
+  }, []);
+  return [size, updateSize];
+}
