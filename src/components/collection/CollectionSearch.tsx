@@ -95,7 +95,9 @@ function NoMatches({ searchText, grade }: BuildFilter): ReactElement {
       icon={SearchX}
       title={grade === null ? 'Not in your collection' : 'Not in this grade'}
       message={
-        searchText === '' ? `You have no ${kit} yet.` : `No ${kit} of yours matches “${searchText}”.`
+        searchText === ''
+          ? `You have no ${kit} yet.`
+          : `No ${kit} of yours matches “${searchText}”.`
       }
     >
       <PrimaryButton

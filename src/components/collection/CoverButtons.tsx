@@ -16,7 +16,12 @@ export function CoverButtons({ build }: { build: BuildSummary }): ReactElement {
   const sharedProps = { disabled: isPending, style: styles.button };
   return (
     <Row isWrapping style={styles.row}>
-      <Button label="Take photo" icon={Camera} onPress={() => pickCover('camera')} {...sharedProps} />
+      <Button
+        label="Take photo"
+        icon={Camera}
+        onPress={() => pickCover('camera')}
+        {...sharedProps}
+      />
       <Button
         label="Choose photo"
         icon={Images}

@@ -64,7 +64,11 @@ export function SegmentBrowser({
           header={
             <>
               {segment === 'completed' && <CompletionChart builds={segmentBuilds} />}
-              <SortBar summary={describeTotals(segmentBuilds)} sortOrder={sortOrder} onSort={onSort} />
+              <SortBar
+                summary={describeTotals(segmentBuilds)}
+                sortOrder={sortOrder}
+                onSort={onSort}
+              />
             </>
           }
         />

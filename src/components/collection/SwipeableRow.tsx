@@ -48,7 +48,6 @@ export function SwipeableRow({
     setMountCount(mountCount + 1);
   }
 
-
   return (
     <Swipeable
       key={mountCount}
@@ -64,7 +63,9 @@ export function SwipeableRow({
       renderRightActions={() => (
         <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
           {isSwiped &&
-            actions.map(action => <ActionButton key={action.label} {...action} onDone={closeRow} />)}
+            actions.map(action => (
+              <ActionButton key={action.label} {...action} onDone={closeRow} />
+            ))}
         </View>
       )}
     >

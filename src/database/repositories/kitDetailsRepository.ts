@@ -50,6 +50,10 @@ export function correctBuildDate(
       throw new Error(`Build field=${field} cannot be set in state=${build.state}`);
     }
     const timestamp = day && getCorrectedTimestamp(day, getAllowedRange(build, field, new Date()));
-    await transaction.updateTable('build').set(field, timestamp).where('id', '=', buildId).execute();
+    await transaction
+      .updateTable('build')
+      .set(field, timestamp)
+      .where('id', '=', buildId)
+      .execute();
   });
 }
