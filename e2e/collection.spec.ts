@@ -9,14 +9,15 @@ import {
   tapButton,
   tapTab,
 } from './support/actions';
-import { chooseKitMenuItem, openSegment } from './support/collection';
+import {
+  chooseKitMenuItem,
+  getCollectionCard,
+  getCollectionCards,
+  openSegment,
+} from './support/collection';
 import { expect, test } from './support/test';
 
 const OPENING_SWIPE = { x: -150 };
-
-function getCards(page: Page) {
-  return page.getByTestId('kit-card').filter({ visible: true });
-}
 
 function getSegment(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true });
@@ -24,7 +25,7 @@ function getSegment(page: Page, name: string) {
 
 /** The list recycles its rows, so their order on screen is not their order in the document. */
 async function getCardTop(page: Page, kitName: string) {
-  return (await getKitCard(page, kitName).boundingBox())!.y;
+  return (await getCollectionCard(page, kitName).boundingBox())!.y;
 }
 
 async function search(page: Page, text: string) {
@@ -35,7 +36,7 @@ async function search(page: Page, text: string) {
 test('check 12: deleting a kit removes it with its build and progress', async ({ page }) => {
   await openSegment(page, 'In progress');
 
-  await swipe(getKitCard(page, 'Halcyon Mk-II'), OPENING_SWIPE);
+  await swipe(getCollectionCard(page, 'Halcyon Mk-II'), OPENING_SWIPE);
   await tapButton(page, 'Delete');
   await expect(page.getByRole('dialog', { name: 'Delete this kit?' })).toBeVisible();
   await tapButton(page, 'Delete');
@@ -49,7 +50,7 @@ test('check 12: deleting a kit removes it with its build and progress', async ({
 test('a swipe starts a backlog kit', async ({ page }) => {
   await openSegment(page, 'Backlog');
 
-  await swipe(getKitCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
   await tapButton(page, 'Start build');
 
   await expect(getButton(page, 'Resume Head')).toBeVisible();
@@ -58,7 +59,7 @@ test('a swipe starts a backlog kit', async ({ page }) => {
 test('a swipe outside the backlog offers only Delete', async ({ page }) => {
   await openSegment(page, 'In progress');
 
-  await swipe(getKitCard(page, 'Vesper Lancer'), OPENING_SWIPE);
+  await swipe(getCollectionCard(page, 'Vesper Lancer'), OPENING_SWIPE);
 
   await expect(getButton(page, 'Delete')).toBeVisible();
   await expect(getButton(page, 'Start build')).toHaveCount(0);
@@ -67,7 +68,7 @@ test('a swipe outside the backlog offers only Delete', async ({ page }) => {
 test('a short swipe does not count as a tap', async ({ page }) => {
   await openSegment(page, 'Backlog');
 
-  await swipe(getKitCard(page, 'Pocket Halcyon'), { x: -24 });
+  await swipe(getCollectionCard(page, 'Pocket Halcyon'), { x: -24 });
 
   await expect(getButton(page, 'Delete')).toHaveCount(0);
   await expect(getButton(page, 'Add kit')).toBeVisible();
@@ -75,7 +76,7 @@ test('a short swipe does not count as a tap', async ({ page }) => {
 
 test('a tap on an open row closes it', async ({ page }) => {
   await openSegment(page, 'Backlog');
-  await swipe(getKitCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
   await expect(getButton(page, 'Delete')).toBeVisible();
 
   await page.touchscreen.tap(60, (await getCardTop(page, 'Pocket Halcyon')) + 40);
@@ -87,8 +88,8 @@ test('a tap on an open row closes it', async ({ page }) => {
 test('opening a row closes the row that was open', async ({ page }) => {
   await openSegment(page, 'Backlog');
 
-  await swipe(getKitCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
-  await swipe(getKitCard(page, 'Ironwood Sentinel'), OPENING_SWIPE);
+  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipe(getCollectionCard(page, 'Ironwood Sentinel'), OPENING_SWIPE);
 
   await expect(getButton(page, 'Delete')).toHaveCount(1);
   await tapButton(page, 'Delete');
@@ -98,22 +99,23 @@ test('opening a row closes the row that was open', async ({ page }) => {
 test('no row is open after a swipe has deleted a kit', async ({ page }) => {
   await openSegment(page, 'Backlog');
 
-  await swipe(getKitCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
   await tapButton(page, 'Delete');
   await tapButton(page, 'Delete');
 
-  await expect(getCards(page)).toHaveCount(3);
+  await expect(getCollectionCards(page)).toHaveCount(3);
   await expect(getButton(page, 'Delete')).toHaveCount(0);
 });
 
 test('an open row is closed when the list reuses it for another kit', async ({ page }) => {
   await openSegment(page, 'Backlog');
-  await swipe(getKitCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
 
   await tapTab(page, 'Completed');
 
-  await expect(getCards(page)).toHaveCount(5);
-  for (const card of await getCards(page).all()) await expect(card).toBeInViewport({ ratio: 0.9 });
+  await expect(getCollectionCards(page)).toHaveCount(5);
+  for (const card of await getCollectionCards(page).all())
+    await expect(card).toBeInViewport({ ratio: 0.9 });
 });
 
 test('the kit menu starts a build without a swipe', async ({ page }) => {
@@ -140,9 +142,9 @@ test('search finds kits in every segment and names the segment', async ({ page }
 
   await search(page, 'pocket');
 
-  await expect(getCards(page)).toHaveCount(2);
-  await expect(getKitCard(page, 'Pocket Halcyon')).toContainText('Backlog');
-  await expect(getKitCard(page, 'Pocket Bastion')).toContainText('Completed');
+  await expect(getCollectionCards(page)).toHaveCount(2);
+  await expect(getCollectionCard(page, 'Pocket Halcyon')).toContainText('Backlog');
+  await expect(getCollectionCard(page, 'Pocket Bastion')).toContainText('Completed');
 });
 
 test('the grade filter narrows a search', async ({ page }) => {
@@ -151,7 +153,7 @@ test('the grade filter narrows a search', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'MG' }).tap();
 
-  await expect(getCards(page)).toHaveText([/Halcyon Mk-II.*In progress/]);
+  await expect(getCollectionCards(page)).toHaveText([/Halcyon Mk-II.*In progress/]);
 });
 
 test('a search without a match leads to the catalog', async ({ page }) => {
@@ -165,13 +167,13 @@ test('a search without a match leads to the catalog', async ({ page }) => {
 
 test('a search from the middle of 2,000 kits shows its first result', async ({ page }) => {
   await openSegment(page, 'Backlog', 'largeCollection');
-  await search(page, 'frame');
-  await swipe(getKitCard(page, 'Frame 4'), { y: -350 });
-  await expect(getKitCard(page, 'Frame 1')).not.toBeInViewport();
+  await tapButton(page, 'Search collection');
+  await swipe(getCollectionCard(page, 'Frame 4'), { y: -350 });
+  await expect(getCollectionCard(page, 'Frame 1')).not.toBeInViewport();
 
   await page.getByLabel('Search your kits').fill('frame 19');
 
-  await expect(getKitCard(page, 'Frame 19')).toBeInViewport();
+  await expect(getCollectionCard(page, 'Frame 19')).toBeInViewport();
 });
 
 test('sorting by name reorders a segment', async ({ page }) => {

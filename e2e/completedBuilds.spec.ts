@@ -1,5 +1,10 @@
-import { getButton, getKitCard, getVisibleText, openApp, tapButton, tapTab } from './support/actions';
-import { chooseCoverPhoto, chooseKitMenuItem, openSegment } from './support/collection';
+import { getButton, getVisibleText, openApp, tapButton, tapTab } from './support/actions';
+import {
+  chooseCoverPhoto,
+  chooseKitMenuItem,
+  getCollectionCard,
+  openSegment,
+} from './support/collection';
 import { expect, test } from './support/test';
 
 // The evening of 15 March in Los Angeles is already 16 March in UTC.
@@ -10,7 +15,7 @@ test("check 8: a confirmed completion moves the build to Completed with today's 
   page,
 }) => {
   await openSegment(page, 'In progress');
-  await getKitCard(page, 'Vesper Lancer').tap();
+  await getCollectionCard(page, 'Vesper Lancer').tap();
   await tapButton(page, 'Resume Torso');
   await tapButton(page, 'Mark section done');
   await tapButton(page, /^Next/);
@@ -20,7 +25,7 @@ test("check 8: a confirmed completion moves the build to Completed with today's 
   await tapButton(page, 'Done');
 
   await expect(page.getByRole('tab', { name: 'Completed 6', selected: true })).toBeVisible();
-  await expect(getKitCard(page, 'Vesper Lancer')).toContainText('15 Mar 2026 · took 8 days');
+  await expect(getCollectionCard(page, 'Vesper Lancer')).toContainText('15 Mar 2026 · took 8 days');
 });
 
 test('completing a build shows its duration and piece count', async ({ page }) => {
@@ -41,7 +46,7 @@ test('a photo of the finished model becomes its cover', async ({ page }) => {
 
   await openApp(page);
   await tapButton(page, /Completed/);
-  const image = getKitCard(page, 'Vesper Lancer').locator('img');
+  const image = getCollectionCard(page, 'Vesper Lancer').locator('img');
   await expect(image).toHaveJSProperty('naturalWidth', 256);
 });
 
@@ -81,7 +86,9 @@ test('corrected dates change the history', async ({ page }) => {
   await page.getByRole('radio', { name: '2 March 2026', exact: true }).tap();
   await tapButton(page, 'Go back');
 
-  await expect(getKitCard(page, 'Aurora Striker')).toContainText('2 Mar 2026 · took 10 days');
+  await expect(getCollectionCard(page, 'Aurora Striker')).toContainText(
+    '2 Mar 2026 · took 10 days',
+  );
 });
 
 test('Build again adds a fresh copy to the backlog', async ({ page }) => {
@@ -91,7 +98,7 @@ test('Build again adds a fresh copy to the backlog', async ({ page }) => {
 
   await expect(page.getByRole('tab', { name: 'Backlog 5' })).toBeVisible();
   await tapTab(page, 'Backlog');
-  await getKitCard(page, 'Gale Runner').tap();
+  await getCollectionCard(page, 'Gale Runner').tap();
   await expect(getButton(page, 'Head, 0 of 3 cut, Not started')).toBeVisible();
 });
 

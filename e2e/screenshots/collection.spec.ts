@@ -3,6 +3,8 @@ import { chooseCoverPhoto, chooseKitMenuItem, openSegment } from '../support/col
 import { expect, test } from '../support/test';
 import { captureScreen } from './captureScreen';
 
+const CONFETTI_MS = 1_000;
+
 test('empty segments', async ({ page }) => {
   await openSegment(page, 'Backlog', 'empty');
   await captureScreen(page, 'collection-backlog-empty');
@@ -43,6 +45,7 @@ test('collection search', async ({ page }) => {
 test('a completed build and its details', async ({ page }) => {
   await openSegment(page, 'In progress');
   await chooseKitMenuItem(page, 'Halcyon Mk-II', 'Mark completed');
+  await page.waitForTimeout(CONFETTI_MS);
   await captureScreen(page, 'build-completed');
   await tapButton(page, 'Done');
   await chooseKitMenuItem(page, 'Halcyon Mk-II', 'Notes and photo');

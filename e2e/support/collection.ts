@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { getKitCard, openApp, tapButton, tapTab } from './actions';
+import { openApp, tapButton, tapTab } from './actions';
 
 export async function openSegment(page: Page, segment: string, scenario = 'collection') {
   await openApp(page, scenario);
@@ -9,8 +9,19 @@ export async function openSegment(page: Page, segment: string, scenario = 'colle
   await tapTab(page, segment);
 }
 
+/** Leaves out Hub's cards, which stay in the document behind the Collection tab. */
+export function getCollectionCards(page: Page) {
+  return page
+    .getByTestId('kit-card')
+    .filter({ has: page.getByRole('button', { name: 'Kit menu' }) });
+}
+
+export function getCollectionCard(page: Page, kitName: string) {
+  return getCollectionCards(page).filter({ has: page.getByText(kitName, { exact: true }) });
+}
+
 export async function chooseKitMenuItem(page: Page, kitName: string, label: string) {
-  await getKitCard(page, kitName).getByRole('button', { name: 'Kit menu' }).tap();
+  await getCollectionCard(page, kitName).getByRole('button', { name: 'Kit menu' }).tap();
   await tapButton(page, label);
 }
 

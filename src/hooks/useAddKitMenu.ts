@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Search from 'lucide-react-native/icons/search';
 
 import { showMenu } from '@/stores/useOverlayStore';
 
+import { useImportFromFile } from './useTransfer';
+
 /** Returns a function that opens the menu of the ways to add a kit. */
 export function useAddKitMenu(): () => void {
   const navigation = useNavigation();
+  const importFromFile = useImportFromFile();
   return () =>
     showMenu({
       title: 'Add a kit',
@@ -21,7 +25,13 @@ export function useAddKitMenu(): () => void {
           label: 'Create custom kit',
           description: 'A name is enough to start',
           icon: PencilRuler,
-          onPress: () => navigation.navigate('KitEditor', {}),
+          onPress: () => navigation.navigate('KitEditor'),
+        },
+        {
+          label: 'Import from file',
+          description: 'A kit file, or your collection as CSV',
+          icon: FileDown,
+          onPress: importFromFile,
         },
       ],
     });

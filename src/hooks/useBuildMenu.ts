@@ -6,6 +6,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Trophy from 'lucide-react-native/icons/trophy';
 
@@ -15,6 +16,7 @@ import { type MenuItem, showMenu } from '@/stores/useOverlayStore';
 import type { BuildData } from './useBuild';
 import { useBuildActions, useCompleteBuild } from './useBuildActions';
 import { useDuplicateKit } from './useCollection';
+import { useShareKit } from './useTransfer';
 
 type MenuBuild = BuildData['build'];
 type ShowBuildMenu = (build: MenuBuild, onDeleted?: () => void) => void;
@@ -77,8 +79,9 @@ function useStateItems(): (build: MenuBuild) => MenuItem[] {
 
 function useKitItems(): (build: MenuBuild) => MenuItem[] {
   const navigation = useNavigation();
+  const shareKit = useShareKit();
 
-  return ({ buildId, kitId }) => [
+  return ({ buildId, kitId, name }) => [
     {
       label: 'Open manual',
       icon: BookOpen,
@@ -90,5 +93,6 @@ function useKitItems(): (build: MenuBuild) => MenuItem[] {
       onPress: () => navigation.navigate('KitDetails', { buildId }),
     },
     { label: 'Edit kit', icon: Pencil, onPress: () => navigation.navigate('KitEditor', { kitId }) },
+    { label: 'Share kit file', icon: Share2, onPress: () => shareKit({ kitId, name }) },
   ];
 }

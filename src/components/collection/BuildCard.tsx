@@ -102,7 +102,7 @@ function BuildStatus({ build }: { build: BuildSummary }): ReactElement | null {
 
 const styles = StyleSheet.create({
   // The glyph is narrow, so the target can overlap the text and leave the details on one line.
-  menuButton: { marginLeft: -SPACING.md },
+  menuButton: { marginLeft: -SPACING.sm },
   completion: { columnGap: SPACING.xs + 2 },
   completionText: { flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ import {
   getCompletionHistory,
   type MonthTotal,
 } from '@/domain/collection/completionHistory';
-import { formatCount, joinDetails } from '@/domain/formatText';
+import { formatCount } from '@/domain/formatText';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
@@ -43,13 +43,10 @@ export function CompletionChart({ builds }: { builds: readonly BuildSummary[] })
       <Row>
         <View style={styles.titles}>
           <Text role="heading" variant="heading" isCompact>
-            {`${formatCount(periodBuildCount, 'build')} in 12 months`}
+            {`${periodBuildCount} finished`}
           </Text>
           <Text variant="detail" color="textSecondary" isCompact>
-            {joinDetails(
-              formatPeriod(months),
-              undatedBuildCount > 0 && `${undatedBuildCount} undated`,
-            )}
+            {formatPeriod(months)}
           </Text>
         </View>
         {(hasEarlierBuilds || yearOffset > 0) && (
@@ -70,8 +67,16 @@ export function CompletionChart({ builds }: { builds: readonly BuildSummary[] })
         )}
       </Row>
       <MonthBars months={months} />
+      {undatedBuildCount > 0 && (
+        <Text variant="detail" color="textSecondary" isCompact>
+          {`Not shown: ${formatCount(undatedBuildCount, 'build')} without a date`}
+        </Text>
+      )}
       <Divider />
       <Row isWrapping style={styles.grades}>
+        <Text variant="detail" color="textSecondary" isCompact>
+          All time
+        </Text>
         {gradeTotals.map(({ grade, buildCount }) => (
           <Row
             key={grade}
@@ -141,5 +146,5 @@ const useStyles = createThemedStyles(colors => ({
   column: { flex: 1, alignItems: 'center', gap: 2 },
   bar: { width: '68%', borderRadius: RADIUS.xs, backgroundColor: colors.track },
   filledBar: { backgroundColor: colors.accent },
-  grades: { columnGap: SPACING.base, rowGap: SPACING.sm },
+  grades: { columnGap: SPACING.md, rowGap: SPACING.sm },
 }));

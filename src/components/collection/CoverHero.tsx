@@ -12,8 +12,9 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 
 import { Confetti } from './Confetti';
 
-const MAX_COVER_SIZE = 200;
+const MAX_COVER_SIZE = 232;
 const COVER_HEIGHT_FRACTION = 0.2;
+const CELEBRATION_COVER_HEIGHT_FRACTION = 0.25;
 
 interface CoverHeroProps {
   build: BuildSummary;
@@ -26,7 +27,8 @@ interface CoverHeroProps {
 export function CoverHero({ build, details, isCelebrating }: CoverHeroProps): ReactElement {
   const styles = useStyles();
   const { name, grade, coverUri } = build;
-  const coverSize = Math.min(MAX_COVER_SIZE, useWindowDimensions().height * COVER_HEIGHT_FRACTION);
+  const heightFraction = isCelebrating ? CELEBRATION_COVER_HEIGHT_FRACTION : COVER_HEIGHT_FRACTION;
+  const coverSize = Math.min(MAX_COVER_SIZE, useWindowDimensions().height * heightFraction);
   return (
     <HeroSurface>
       {isCelebrating && (

@@ -13,7 +13,7 @@ import type { BuildsBySegment, CollectionSegment } from '@/domain/collection/seg
 const EMPTY_STATES = {
   backlog: {
     title: 'Your backlog is empty',
-    message: 'Add the boxes on your shelf, and they will wait here until you start them.',
+    message: 'Add the kits you own but have not built.',
   },
   in_progress: {
     icon: Hammer,

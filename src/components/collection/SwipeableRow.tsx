@@ -9,7 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
-const ACTION_WIDTH = 84;
+const ACTION_WIDTH = 88;
 
 export interface SwipeAction {
   label: string;
