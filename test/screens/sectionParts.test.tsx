@@ -5,6 +5,7 @@ import { getPartProgress } from '@/domain/progress';
 
 import { type BuildOutline, seedBuild } from '../../dev/sampleData/seedBuild';
 import { createTestServices } from '../support/createTestServices';
+import { openBuildShortcut, seedActiveBuild } from '../support/openBuild';
 import { expectAbsent, expectVisible, press, renderApp } from '../support/renderApp';
 import { failStatements } from '../support/storedState';
 
@@ -143,4 +144,36 @@ test('declining completion leaves the build in progress at 100%', async () => {
 
   await expectVisible('100%');
   expect(screen.getByRole('button', { name: 'Mark completed' })).toBeVisible();
+});
+
+test('declining completion offers to undo the last section', async () => {
+  await openFirstSection({ sections: { 'Right Leg': 'A-3' } });
+  await press('Mark section done');
+  await press('Not yet');
+
+  await press('Undo');
+
+  await expectVisible('Not started');
+});
+
+test('a section without parts offers to edit the kit', async () => {
+  await openBuildShortcut('Resume Backpack', { sections: { Backpack: '', Head: 'A-1' } });
+
+  expect(await screen.findByRole('button', { name: 'Edit kit' })).toBeVisible();
+});
+
+test.each([
+  ['backlog', 'Backlog'],
+  ['completed', 'Completed'],
+] as const)('a %s build leads on to the next section', async (state, segmentLabel) => {
+  const { services } = await seedActiveBuild({ sections: SECTIONS, state, doneSectionCount: 2 });
+  await renderApp(services);
+  await press('Collection', 'tab');
+  await press(new RegExp(`^${segmentLabel}`), 'tab');
+  await press(/^Example Robot/);
+  await press(/^Right Leg/);
+
+  await press('Next: Left Leg');
+
+  await expectVisible('Example Robot · section 2 of 2');
 });
