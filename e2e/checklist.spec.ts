@@ -36,7 +36,10 @@ test('fast taps are all stored', async ({ page }) => {
   await continueBuild(page, 'longSection');
   const labels = ['B-41', 'B-42', 'B-43', 'B-44', 'B-45', 'B-46', 'B-41', 'B-41', 'B-42'];
 
-  await tapRapidly(page, labels.map(label => `${label} cut`));
+  await tapRapidly(
+    page,
+    labels.map(label => `${label} cut`),
+  );
 
   // A read waits for the pending writes, and this one follows the write that opening Batch makes.
   await tapButton(page, 'Go back');

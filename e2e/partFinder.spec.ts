@@ -2,7 +2,15 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, getCheckbox, getKitCard, getVisibleText, openApp, tapButton, tapTab } from './support/actions';
+import {
+  getButton,
+  getCheckbox,
+  getKitCard,
+  getVisibleText,
+  openApp,
+  tapButton,
+  tapTab,
+} from './support/actions';
 import { openBuildDetail } from './support/builds';
 import { addCatalogKit } from './support/catalog';
 import { expect, test } from './support/test';
@@ -22,7 +30,6 @@ async function searchPart(page: Page, text: string) {
 
 test('a tick in a batch is stored for each of its sections', async ({ page }) => {
   await openBatchOfBothLegs(page);
-  await getCheckbox(page, 'B-2 cleaned').scrollIntoViewIfNeeded();
 
   await getCheckbox(page, 'B-15 cut').tap();
 

@@ -1,5 +1,4 @@
-import { LONG_NAME_BUILD } from '../../dev/sampleData/sampleBuilds';
-import { getCheckbox, getKitCard, openApp, tapButton, tapTab } from '../support/actions';
+import { getCheckbox, openApp, tapButton, tapTab } from '../support/actions';
 import { openBuildDetail } from '../support/builds';
 import { test } from '../support/test';
 import { captureScreen } from './captureScreen';
@@ -76,7 +75,7 @@ test('a kit without parts', async ({ page }) => {
 test('a backlog kit with long names', async ({ page }) => {
   await openApp(page, 'longNames');
   await tapTab(page, 'Collection');
-  await getKitCard(page, LONG_NAME_BUILD.name!).tap();
+  await page.getByRole('button', { name: /^Halcyon/ }).tap();
   await tapButton(page, 'Runners');
   await captureScreen(page, 'runners-long-names');
   await tapButton(page, /^SB9A-99/);

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { getBuildProgress, setSectionDone, updatePartProgress } from '@/database/repositories/progressRepository';
+import {
+  getBuildProgress,
+  setSectionDone,
+  updatePartProgress,
+} from '@/database/repositories/progressRepository';
 import type { Database } from '@/database/schema';
 import type { PartEntry } from '@/domain/partIndex';
 import { getPartProgress, getSectionProgress, type PartFlag } from '@/domain/progress';
@@ -15,7 +19,9 @@ const LABELS = ['A-1', 'A-2', 'B-1'];
 
 const sectionNamesArbitrary = fc.subarray(SECTION_NAMES, { minLength: 1 });
 const partsArbitrary = fc.subarray(LABELS, { minLength: 1 }).map(labels => labels.join(' '));
-const kitArbitrary = fc.record(Object.fromEntries(SECTION_NAMES.map(name => [name, partsArbitrary])));
+const kitArbitrary = fc.record(
+  Object.fromEntries(SECTION_NAMES.map(name => [name, partsArbitrary])),
+);
 
 const toggleArbitrary = fc.record({
   type: fc.constant('toggle' as const),
@@ -43,7 +49,11 @@ async function applyInBatch(database: Database, build: SeededBuild, action: Acti
   const rows = groupByRunner(build.partIndex.runners, entries).flatMap(group => group.parts);
   const update =
     action.type === 'toggle'
-      ? createToggleUpdate(progress, rows.find(row => row.label === action.label)?.entries ?? [], action.flag)
+      ? createToggleUpdate(
+          progress,
+          rows.find(row => row.label === action.label)?.entries ?? [],
+          action.flag,
+        )
       : createFlagUpdate(progress, { targets: entries, flag: 'cut', value: true });
   if (update.targets.length > 0) await updatePartProgress(database, build.buildId, update);
 }

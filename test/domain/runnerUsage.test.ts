@@ -9,7 +9,10 @@ const kit = createKitDefinition({ sections: { Right: 'A-1', Left: 'A-1' } });
 const group = groupKitByRunner(createPartIndex(kit))[0]!;
 
 const CUT = { state: 'gathering', parts: { 'A-1': { cut: true, cleaned: false } } } as const;
-const ONLY_CLEANED = { state: 'gathering', parts: { 'A-1': { cut: false, cleaned: true } } } as const;
+const ONLY_CLEANED = {
+  state: 'gathering',
+  parts: { 'A-1': { cut: false, cleaned: true } },
+} as const;
 const MARKED_DONE = { state: 'done', parts: {} } as const;
 
 test.each<[string, BuildProgress, string]>([

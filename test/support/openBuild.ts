@@ -7,7 +7,10 @@ import { press, renderApp } from './renderApp';
 /** Stores a build in progress. Call `openBuildDetail` once the rest of the state is arranged. */
 export async function seedActiveBuild(outline: BuildOutline) {
   const services = await createTestServices();
-  return { services, ...(await seedBuild(services.database, { state: 'in_progress', ...outline })) };
+  return {
+    services,
+    ...(await seedBuild(services.database, { state: 'in_progress', ...outline })),
+  };
 }
 
 /** Renders the app and opens the only build on Hub. */

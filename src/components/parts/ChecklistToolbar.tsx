@@ -73,7 +73,7 @@ function DonePartsToggle(): ReactElement {
       <IconButton
         label={hidesDoneParts ? 'Show finished parts' : 'Hide finished parts'}
         icon={hidesDoneParts ? EyeOff : Eye}
-        variant={hidesDoneParts ? 'tinted' : 'plain'}
+        variant="plain"
         onPress={() => setHidesDoneParts(!hidesDoneParts)}
       />
     </View>

@@ -55,6 +55,7 @@ function PartSearch({
               data={parts}
               keyExtractor={part => part.partId}
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
               contentContainerStyle={LIST_PADDING}
               renderItem={({ item }) => (
                 <PartResultCard
