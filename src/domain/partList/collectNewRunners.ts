@@ -1,11 +1,10 @@
-import { LIMITS } from '@/domain/limits';
+import { assertKitLimits } from '@/domain/kitLimits';
 import {
   assignRunnerCodes,
   getRunnerKey,
   indexRunners,
   type RunnerCodes,
 } from '@/domain/runnerCodes';
-import { UserFacingError } from '@/domain/UserFacingError';
 
 import { splitJoinedLabel } from './parsePartLabel';
 import type { Entry } from './types';
@@ -37,8 +36,6 @@ export function collectNewRunners(
     if (letters && !fitsRunner) addRunner(letters);
   }
 
-  if (kitRunners.length + texts.length > LIMITS.runnerCount) {
-    throw new UserFacingError(`A kit can have up to ${LIMITS.runnerCount} runners.`);
-  }
+  assertKitLimits({ runnerCount: kitRunners.length + texts.length });
   return assignRunnerCodes(texts, kitRunners);
 }

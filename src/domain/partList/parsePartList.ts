@@ -1,9 +1,10 @@
-import { range, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { range, sortBy, sum, sumBy, uniqBy } from 'es-toolkit';
 import prettyBytes from 'pretty-bytes';
 
 import { getRequired } from '@/domain/getRequired';
 import { formatPartLabel } from '@/domain/kit';
 import { shortenText } from '@/domain/kitFields';
+import { assertKitLimits } from '@/domain/kitLimits';
 import { LIMITS } from '@/domain/limits';
 import { getRunnerKey, indexRunners, type RunnerCodes } from '@/domain/runnerCodes';
 import { exceedsByteCount } from '@/domain/table/exceedsByteCount';
@@ -30,8 +31,6 @@ import type {
 export interface PartListOptions {
   /** The runners that the kit already has. */
   runners?: readonly RunnerCodes[];
-  /** How many sections the kit already has. Named sections of the text add to them. */
-  sectionCount?: number;
   answers?: AmbiguityAnswers;
 }
 
@@ -119,19 +118,14 @@ function countParts(entry: Entry): number {
   return entry.kind === 'range' ? entry.lastNumber - entry.firstNumber + 1 : 1;
 }
 
-function checkLimits(sections: readonly SourceSection[], kitSectionCount: number): void {
+function checkLimits(sections: readonly SourceSection[]): void {
   const partCounts = sections.map(({ entries }) => sumBy(entries, countParts));
   const newSections = sections.filter(({ name }, index) => name !== null && partCounts[index]);
-  if (kitSectionCount + newSections.length > LIMITS.sectionCount) {
-    throw new UserFacingError(`A kit can have up to ${LIMITS.sectionCount} sections.`);
-  }
-  if (sumBy(partCounts, count => count) > LIMITS.sectionPartCount) {
-    throw new UserFacingError(`A kit can list up to ${LIMITS.sectionPartCount} parts.`);
-  }
+  assertKitLimits({ sectionCount: newSections.length, sectionPartCount: sum(partCounts) });
 }
 
 function parseWithinLimits(text: string, options: PartListOptions): ParsedPartList {
-  const { runners: kitRunners = [], sectionCount = 0, answers = {} } = options;
+  const { runners: kitRunners = [], answers = {} } = options;
   if (exceedsByteCount(text, LIMITS.partListByteCount)) {
     throw new UserFacingError(`A part list can be up to ${prettyBytes(LIMITS.partListByteCount)}.`);
   }
@@ -140,7 +134,7 @@ function parseWithinLimits(text: string, options: PartListOptions): ParsedPartLi
   const sections = table
     ? readTableSections(table, kitRunnerIndex)
     : readTypedSections(text, kitRunnerIndex);
-  checkLimits(sections, sectionCount);
+  checkLimits(sections);
 
   const newRunners = collectNewRunners(
     sections.flatMap(({ entries }) => entries),

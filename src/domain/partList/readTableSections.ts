@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import { collapseWhitespace } from '@/domain/kitFields';
 import { getRunnerKey, normalizeRunnerCode } from '@/domain/runnerCodes';
@@ -9,6 +9,14 @@ import type { PartTable } from './findPartTable';
 import { createProblem, readEntries } from './readEntries';
 import { tokenize } from './tokenize';
 import type { Entry, RunnerIndex, SourceSection } from './types';
+
+interface BlockRow {
+  row: TableRow;
+  name: string;
+  /** NaN if the row's own order cell is blank. */
+  rowOrder: number;
+  blockKey: string;
+}
 
 const QUANTITY_CELL = /^[x×]? ?(\d+) ?(?:x|×|pcs?)?$/i;
 const ZERO_DECIMALS = /^(\d+)[.,]0{1,2}$/;
@@ -63,25 +71,35 @@ function isGroupedByRunner({ rows, mapping }: PartTable): boolean {
   return new Set(blocks).size === blocks.length;
 }
 
+/** Gives each row its section name and its block. A blank section cell continues the row above. */
+function assignBlocks(table: PartTable): BlockRow[] {
+  const mergesBlocks = isGroupedByRunner(table);
+  let name = '';
+  let blockIndex = 0;
+  return table.rows.map(row => {
+    const rowName = collapseWhitespace(getCell(row, table.mapping.section)) || name;
+    if (rowName.toUpperCase() !== name.toUpperCase() && !mergesBlocks) blockIndex += 1;
+    name = rowName;
+    const rowOrder = name ? readOrder(row, table.mapping) : NaN;
+    return { row, name, rowOrder, blockKey: `${name.toUpperCase()}\nblock ${blockIndex}` };
+  });
+}
+
 /**
  * Sections that share a name are told apart by their order cell, or else by being separate blocks
- * of rows. Blank section and order cells, as merged cells leave them, continue the row above.
+ * of rows. A blank order cell takes the order above it in its block, or else the block's first.
  */
 export function readTableSections(table: PartTable, runners: RunnerIndex): SourceSection[] {
-  const { rows, mapping } = table;
-  const mergesBlocks = isGroupedByRunner(table);
+  const blockRows = assignBlocks(table);
+  const orderedRows = blockRows.filter(({ rowOrder }) => !Number.isNaN(rowOrder));
+  const ordersByBlockKey = new Map(
+    uniqBy(orderedRows, ({ blockKey }) => blockKey).map(row => [row.blockKey, row.rowOrder]),
+  );
   const sectionsByKey = new Map<string, SourceSection & { order: number }>();
-  let name = '';
-  let order = NaN;
-  let blockIndex = 0;
-  for (const row of rows) {
-    const rowName = collapseWhitespace(getCell(row, mapping.section)) || name;
-    const startsBlock = rowName.toUpperCase() !== name.toUpperCase();
-    if (startsBlock && !mergesBlocks) blockIndex += 1;
-    name = rowName;
-    const rowOrder = readOrder(row, mapping);
-    if (startsBlock || (name && !Number.isNaN(rowOrder))) order = rowOrder;
-    const key = `${name.toUpperCase()}\n${Number.isNaN(order) ? `block ${blockIndex}` : order}`;
+  for (const { row, name, rowOrder, blockKey } of blockRows) {
+    if (!Number.isNaN(rowOrder)) ordersByBlockKey.set(blockKey, rowOrder);
+    const order = ordersByBlockKey.get(blockKey) ?? NaN;
+    const key = Number.isNaN(order) ? blockKey : `${name.toUpperCase()}\n${order}`;
     const section = sectionsByKey.get(key) ?? {
       name: name || null,
       lineNumber: row.lineNumber,

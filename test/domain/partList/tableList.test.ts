@@ -47,6 +47,13 @@ test('gathers the sections of a sheet sorted by runner', () => {
   expect(summarize(`${HEADER}Gun,A,1\nHead,A,2\nGun,B,1`)).toEqual(['Gun: A-1 B-1', 'Head: A-2']);
 });
 
+test('keeps a section whole when its first order cell is blank', () => {
+  expect(summarize(`${ORDER_HEADER},Head,A,1\n2,Head,B,1\n1,Body,A,2`)).toEqual([
+    'Body: A-2',
+    'Head: A-1 B-1',
+  ]);
+});
+
 test('reads full-width digits in the order column', () => {
   expect(summarize(`${ORDER_HEADER}１,Gun,A,1\n1,Gun,A,2`)).toEqual(['Gun: A-1 A-2']);
 });
