@@ -43,7 +43,7 @@ function AppContent(): ReactElement | null {
   const { device, logger } = useServices();
   const startup = useStartup();
   const preferences = usePreferencesQuery();
-  const isReady = startup.isFetched && preferences.isFetched;
+  const isReady = startup !== undefined && preferences.isFetched;
 
   useEffect(() => {
     if (!isReady) return;
@@ -51,10 +51,10 @@ function AppContent(): ReactElement | null {
   }, [isReady, device, logger]);
 
   if (!isReady) return null;
-  if (startup.isSuccess) return <RootNavigator />;
+  if (startup.failure === null) return <RootNavigator key={startup.sessionId} />;
   return (
     <OverlayHost>
-      <RecoveryScreen error={startup.error} onRetry={() => void startup.refetch()} />
+      <RecoveryScreen failure={startup.failure} />
     </OverlayHost>
   );
 }

@@ -1,1 +1,5 @@
-export const SETTINGS_SCREENS = {};
+import { LicensesScreen } from './LicensesScreen';
+
+export const SETTINGS_SCREENS = {
+  Licenses: LicensesScreen,
+};
