@@ -25,8 +25,12 @@ export async function checkSchema(database: Database): Promise<void> {
  * few pages however large the collection is.
  */
 export async function checkFirstRows(database: Database): Promise<void> {
+  // `materialized` makes SQLite read the row itself, where it would otherwise use only an index.
   const subqueries = BACKUP_TABLES.map(
-    table => sql`(select 1 from ${sql.table(table)} not indexed limit 1)`,
+    table => sql`(
+      with firstRow as materialized (select * from ${sql.table(table)} order by 1 limit 1)
+      select count(*) from firstRow
+    )`,
   );
   await sql`values (${sql.join(subqueries)})`.execute(database);
 }
