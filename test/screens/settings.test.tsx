@@ -66,7 +66,7 @@ test('shows the text of a licence', async () => {
   await openSettings();
   await press('Open-source licences');
   await press('@hookform/resolvers');
-  await expectVisible(/^Permission is hereby granted/);
+  expect(await screen.findByText(/^Permission is hereby granted/)).toBeOnTheScreen();
 });
 
 describe('storage', () => {
@@ -114,7 +114,7 @@ describe('export', () => {
     await services.fileStore.deletePath(photoPath);
     await openSettings();
     await press('Export backup');
-    await expectVisible('Some photos are missing');
+    expect(await screen.findByText('Some photos are missing')).toBeOnTheScreen();
     await press('Continue');
     expect((await waitForSharedFile()).mimeType).toBe('application/zip');
   });
@@ -137,22 +137,25 @@ describe('restore', () => {
 
   test('names the kits that the backup lacks', async () => {
     const bytes = await createBackupBytes(services);
-    for (const name of ['Aurora', 'Bastion', 'Cinder']) await seedBuild(services.database, { name });
+    for (const name of ['Aurora', 'Bastion', 'Cinder'])
+      await seedBuild(services.database, { name });
     await pickBackup(bytes);
-    await expectVisible(/The backup doesn’t have Aurora, Bastion and 1 other kit\./);
+    expect(
+      await screen.findByText(/The backup doesn’t have Aurora, Bastion and 1 other kit\./),
+    ).toBeOnTheScreen();
   });
 
   test('gives no warning when the phone has nothing newer', async () => {
     await services.database.deleteFrom('kitDraft').execute();
     await pickBackup(await createBackupBytes(services));
-    await expectVisible('Restore this backup?');
+    expect(await screen.findByText('Restore this backup?')).toBeOnTheScreen();
     expect(screen.queryByText(/Restoring removes/)).toBeNull();
   });
 
   test('changes nothing when it is declined', async () => {
     const expected = await readAllRows(services.database);
     await pickBackup((await createSampleBackup()).bytes);
-    await expectVisible('Restore this backup?');
+    expect(await screen.findByText('Restore this backup?')).toBeOnTheScreen();
     await press('Cancel');
     await waitFor(async () => expect(await services.fileStore.listFiles('temporary')).toEqual([]));
     expect(await readAllRows(services.database)).toEqual(expected);
@@ -160,7 +163,7 @@ describe('restore', () => {
 
   test('explains a file that is no backup', async () => {
     await pickBackup(zipSync({ 'holiday.jpg': Buffer.from('photo') }));
-    await expectVisible(/This isn’t a Sprueline backup/);
+    expect(await screen.findByText(/This isn’t a Sprueline backup/)).toBeOnTheScreen();
   });
 
   test('reports a failed write', async () => {

@@ -2,6 +2,7 @@ import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { BackupRecords } from '@/database/repositories/backupRepository';
+import { KIT_DOCUMENT_FILE_NAME } from '@/domain/kitArchive/kitDocument';
 import { UserFacingError } from '@/domain/UserFacingError';
 import { type FileEntry, TextEncodingError } from '@/platform/FileStore';
 import { extractPickedArchive } from '@/services/extractArchive';
@@ -21,8 +22,6 @@ import {
 } from './backupFormat';
 import { countChunkRows, findTableWithBrokenReference, listPhotoPaths } from './chunkReferences';
 import { createSubtask } from './createSubtask';
-
-const KIT_DOCUMENT_PATH = 'kit.json';
 
 interface ExtractedArchive {
   directory: string;
@@ -87,7 +86,7 @@ async function readManifest(
   services: Services,
   archive: ExtractedArchive,
 ): Promise<BackupManifest> {
-  if (archive.byteCounts.has(KIT_DOCUMENT_PATH)) {
+  if (archive.byteCounts.has(KIT_DOCUMENT_FILE_NAME)) {
     throw new UserFacingError(
       'This is a kit file, not a backup. To add the kit, open Collection and choose “Import from file”.',
     );

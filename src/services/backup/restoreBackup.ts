@@ -1,5 +1,6 @@
 import { isConstraintError, truncateWriteAheadLog } from '@/database/databaseHealth';
 import { deleteAllRecords, insertRecords } from '@/database/repositories/backupRepository';
+import { DRAFTS_DIRECTORY } from '@/services/kitDraft/draftStorage';
 import { kitFilesMutex, KITS_DIRECTORY } from '@/services/kitFiles';
 import type { LongTask } from '@/services/LongTask';
 import type { Services } from '@/services/Services';
@@ -7,8 +8,6 @@ import { deleteUnreferencedKitFiles } from '@/services/startup/leftoverFiles';
 
 import { createSubtask } from './createSubtask';
 import { DamagedBackupError, readChunk, type ValidatedBackup } from './readBackup';
-
-const DRAFTS_DIRECTORY = 'drafts';
 
 /**
  * Replaces the collection, all or nothing. Stored photos are immutable and uniquely named, so the

@@ -5,11 +5,7 @@ import type { Services } from '@/services/Services';
 import { hasUnfinishedRecovery } from './recovery';
 
 export type StartupFailureCause =
-  | 'newer_version'
-  | 'corrupt'
-  | 'failed_migration'
-  | 'unreadable'
-  | 'unfinished_restore';
+  'newer_version' | 'corrupt' | 'failed_migration' | 'unreadable' | 'unfinished_restore';
 
 export interface StartupFailure {
   cause: StartupFailureCause;

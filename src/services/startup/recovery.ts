@@ -7,15 +7,15 @@ import type { Services } from '@/services/Services';
 import { createTemporaryPath, withTemporaryDirectory } from '@/services/temporaryDirectory';
 
 const RECOVERY_DIRECTORY = 'recovery';
-const PRESERVED_DATABASE_DIRECTORY = `${RECOVERY_DIRECTORY}/database`;
+export const PRESERVED_DATABASE_DIRECTORY = `${RECOVERY_DIRECTORY}/database`;
 /**
  * Exists from the moment that the unusable database is preserved until a restore has succeeded.
  * Without it, a launch in between would present the new, empty database as the collection.
  */
-const MARKER_PATH = `${RECOVERY_DIRECTORY}/unfinished`;
+export const RECOVERY_MARKER_PATH = `${RECOVERY_DIRECTORY}/unfinished`;
 
 export function hasUnfinishedRecovery({ fileStore }: Services): Promise<boolean> {
-  return fileStore.hasFile(MARKER_PATH);
+  return fileStore.hasFile(RECOVERY_MARKER_PATH);
 }
 
 /** Restores into a new database, and keeps a copy of the unusable one until that has succeeded. */
@@ -29,12 +29,12 @@ export async function recoverFromBackup(
   if (!(await hasUnfinishedRecovery(services))) {
     await fileStore.deletePath(RECOVERY_DIRECTORY);
     await databaseFile.copyFiles(PRESERVED_DATABASE_DIRECTORY);
-    await fileStore.writeText(MARKER_PATH, '');
+    await fileStore.writeText(RECOVERY_MARKER_PATH, '');
   }
   await databaseFile.deleteFiles();
   await migrateDatabase(services.database);
   await restoreBackup(services, backup, task);
-  await fileStore.deletePath(MARKER_PATH);
+  await fileStore.deletePath(RECOVERY_MARKER_PATH);
   await fileStore
     .deletePath(RECOVERY_DIRECTORY)
     .catch(error => logger.logProblem(`Deleting directory=${RECOVERY_DIRECTORY} failed`, error));
