@@ -2,6 +2,7 @@ import { useCallback, useRef } from 'react';
 
 import { getOwnedCatalogIds } from '@/database/repositories/ownedKitRepository';
 import type { CatalogSummary } from '@/domain/catalog';
+import { UserFacingError } from '@/domain/UserFacingError';
 import { addCatalogKit, type AddedKit } from '@/services/catalog/addCatalogKit';
 import { TaskCancelledError } from '@/services/LongTask';
 import type { Services } from '@/services/Services';
@@ -10,13 +11,15 @@ import { requestConfirmation, showDialog, showToast } from '@/stores/useOverlayS
 import { runLongTask } from './runLongTask';
 import { useLocalMutation } from './useLocalMutation';
 
+const FAILURE_TITLE = "Couldn't add the kit";
+
 /** Returns a function that adds a kit to the backlog. It ignores calls while one is running. */
 export function useAddCatalogKit(): (summary: CatalogSummary) => void {
   // `isPending` changes only with the next render, which a double tap can precede.
   const isRunning = useRef(false);
   const { mutate } = useLocalMutation({
     write: confirmAndAddKit,
-    failureTitle: "Couldn't add the kit",
+    failureTitle: FAILURE_TITLE,
     onSuccess: reportAddedKit,
   });
 
@@ -30,22 +33,33 @@ export function useAddCatalogKit(): (summary: CatalogSummary) => void {
   );
 }
 
-async function confirmAndAddKit(
-  services: Services,
-  { catalogId, name }: CatalogSummary,
-): Promise<AddedKit> {
+async function confirmAndAddKit(services: Services, summary: CatalogSummary): Promise<AddedKit> {
   const ownedIds = await getOwnedCatalogIds(services.database);
-  if (ownedIds.has(catalogId)) {
-    const isConfirmed = await requestConfirmation({
+  if (ownedIds.has(summary.catalogId)) {
+    await confirmOrCancel({
       title: 'Already in collection',
-      message: `You already have ${name}. A second copy keeps its own progress.`,
+      message: `You already have ${summary.name}. A second copy keeps its own progress.`,
       confirmLabel: 'Add anyway',
     });
-    if (!isConfirmed) throw new TaskCancelledError();
   }
-  return runLongTask({ title: `Adding ${name}`, isCancellable: true }, task =>
-    addCatalogKit(services, catalogId, task),
-  );
+  return addKitWithRetry(services, summary);
+}
+
+async function addKitWithRetry(services: Services, summary: CatalogSummary): Promise<AddedKit> {
+  try {
+    return await runLongTask({ title: `Adding ${summary.name}`, isCancellable: true }, task =>
+      addCatalogKit(services, summary.catalogId, task),
+    );
+  } catch (error) {
+    if (!(error instanceof UserFacingError)) throw error;
+    void services.logger.logProblem(`Adding catalogId=${summary.catalogId} failed`, error);
+    await confirmOrCancel({ title: FAILURE_TITLE, message: error.message, confirmLabel: 'Retry' });
+    return addKitWithRetry(services, summary);
+  }
+}
+
+async function confirmOrCancel(request: Parameters<typeof requestConfirmation>[0]): Promise<void> {
+  if (!(await requestConfirmation(request))) throw new TaskCancelledError();
 }
 
 function reportAddedKit({ isIncomplete }: AddedKit, { name }: CatalogSummary): void {

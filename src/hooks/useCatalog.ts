@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
+  type QueryClient,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -32,7 +33,6 @@ import { useServices } from './useServices';
 
 export const CATALOG_PAGE_SIZE = 30;
 const SEARCH_STALE_TIME_MS = 60_000;
-const SEARCH_RETENTION_MS = 300_000;
 
 export interface CatalogRequestState {
   isOnline: boolean;
@@ -54,21 +54,20 @@ export function useCatalogSearch(filter: CatalogFilter): CatalogSearch {
   const services = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: ['catalog', 'search', filter],
     queryFn: async ({ pageParam: offset, signal }) => {
       const catalogQuery = { ...filter, limit: CATALOG_PAGE_SIZE, offset };
       const page = await searchCatalog(services, catalogQuery, signal);
-      void queryClient.invalidateQueries({ queryKey: COLLECTION_KEY });
+      invalidateCacheQueries(queryClient);
       return page;
     },
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,
-    enabled: isOnline && !isSearchTextTooShort(filter.text),
-    subscribed: useIsFocused(),
+    enabled: isFocused && isOnline && !isSearchTextTooShort(filter.text),
     placeholderData: keepPreviousData,
     staleTime: SEARCH_STALE_TIME_MS,
-    gcTime: SEARCH_RETENTION_MS,
   });
 
   // An import on the server between two requests can move a kit onto the next page too.
@@ -83,9 +82,10 @@ export function useCatalogSearch(filter: CatalogFilter): CatalogSearch {
     return query.hasNextPage && !query.isFetching ? 'available' : 'none';
   }
 
+  const firstPageError = query.isFetching || query.isFetchNextPageError ? null : query.error;
   return {
     isOnline,
-    failure: getFailure(isOnline, query.isLoadingError ? query.error : null),
+    failure: getFailure(isOnline, firstPageError),
     retry: () => void query.refetch(),
     summaries,
     isSearching: query.isPending || query.isPlaceholderData,
@@ -98,7 +98,7 @@ export function useCachedSummaries(): UseQueryResult<CachedSummary[]> {
   return useCollectionQuery(['catalogCache'], ({ database }) => getCachedSummaries(database));
 }
 
-export interface CatalogKitState extends CatalogRequestState {
+interface CatalogKitState extends CatalogRequestState {
   /** The cached kit until the server has answered. */
   kit: CatalogKit | null;
   isLoading: boolean;
@@ -106,6 +106,7 @@ export interface CatalogKitState extends CatalogRequestState {
 
 export function useCatalogKit(catalogId: string): CatalogKitState {
   const services = useServices();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const cachedQuery = useQuery({
     queryKey: [...LOCAL_KEY, 'catalogKit', catalogId],
@@ -116,6 +117,7 @@ export function useCatalogKit(catalogId: string): CatalogKitState {
     queryFn: async ({ signal }) => {
       const kit = await fetchCatalogKit(services, catalogId, signal);
       await cacheCatalogKit(services, kit);
+      invalidateCacheQueries(queryClient);
       return kit;
     },
     enabled: isOnline,
@@ -133,6 +135,11 @@ export function useCatalogKit(catalogId: string): CatalogKitState {
 export function useOwnedCatalogIds(): ReadonlySet<string> | undefined {
   return useCollectionQuery(['ownedCatalogIds'], ({ database }) => getOwnedCatalogIds(database))
     .data;
+}
+
+/** Both the saved results and the storage figure in Settings read the cache. */
+function invalidateCacheQueries(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: COLLECTION_KEY });
 }
 
 function getFailure(isOnline: boolean, error: Error | null): CatalogFailure | null {

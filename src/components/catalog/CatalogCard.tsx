@@ -11,6 +11,8 @@ import type { CatalogSummary } from '@/domain/catalog';
 import { formatCount, joinDetails } from '@/domain/formatText';
 import { SPACING } from '@/theme/metrics';
 
+import { useIsNarrowWindow } from './useIsNarrowWindow';
+
 interface CatalogCardProps {
   summary: CatalogSummary;
   isOwned: boolean;
@@ -23,6 +25,7 @@ export const CatalogCard = memo(function CatalogCard({
   onAdd,
 }: CatalogCardProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const hasPartList = summary.sectionCount > 0;
 
   function openPreview(): void {
@@ -45,7 +48,7 @@ export const CatalogCard = memo(function CatalogCard({
         )
       }
       accessory={
-        <View style={styles.accessory}>
+        <View style={[styles.accessory, isNarrow && styles.stacked]}>
           {isOwned && <StatusChip label="Owned" tone="success" />}
           <IconButton
             label="Add to backlog"
@@ -68,4 +71,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.sm,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-end' },
 });

@@ -15,7 +15,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { StatisticTile } from '@/components/common/StatisticTile';
 import { RunnerBadge } from '@/components/kit/RunnerBadge';
 import type { CatalogKit } from '@/domain/catalog';
-import { formatCount, joinDetails } from '@/domain/formatText';
+import { formatCount } from '@/domain/formatText';
 import type { KitDefinition, Runner } from '@/domain/kit';
 import { createPartIndex, sumQuantity } from '@/domain/partIndex';
 import { SPACING } from '@/theme/metrics';
@@ -57,7 +57,7 @@ export function CatalogKitContents({ kit, header }: CatalogKitContentsProps): Re
           {hasPartList && <Statistics definition={definition} />}
           {definition.pages.length > 0 && <ManualPreview definition={definition} />}
           {runners.length > 0 && <RunnerOverview runners={runners} />}
-          {hasPartList && <SectionTitle title="Sections" detail={String(sections.length)} />}
+          {hasPartList && <SectionTitle title="Sections" />}
         </View>
       }
       ListEmptyComponent={
@@ -94,10 +94,7 @@ function Statistics({ definition }: { definition: KitDefinition }): ReactElement
 
 function ManualPreview({ definition }: { definition: KitDefinition }): ReactElement {
   const { pages, steps } = definition;
-  const detail = joinDetails(
-    formatCount(pages.length, 'page'),
-    steps.length > 0 && formatCount(steps.length, 'step'),
-  );
+  const detail = steps.length > 0 ? formatCount(steps.length, 'step') : undefined;
   return (
     <View style={styles.group}>
       <SectionTitle title="Manual" detail={detail} />
@@ -109,7 +106,7 @@ function ManualPreview({ definition }: { definition: KitDefinition }): ReactElem
 function RunnerOverview({ runners }: { runners: readonly Runner[] }): ReactElement {
   return (
     <View style={styles.group}>
-      <SectionTitle title="Runners" detail={String(runners.length)} />
+      <SectionTitle title="Runners" />
       <Card style={styles.runners}>
         {runners.map(runner => (
           <RunnerBadge key={runner.id} runner={runner} />

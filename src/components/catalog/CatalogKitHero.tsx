@@ -10,16 +10,19 @@ import { KitCover } from '@/components/kit/KitCover';
 import type { CatalogSummary } from '@/domain/catalog';
 import { SPACING } from '@/theme/metrics';
 
+import { useIsNarrowWindow } from './useIsNarrowWindow';
+
 interface CatalogKitHeroProps {
   summary: CatalogSummary;
   isOwned: boolean;
 }
 
 export function CatalogKitHero({ summary, isOwned }: CatalogKitHeroProps): ReactElement {
+  const coverSize = useIsNarrowWindow() ? 64 : 96;
   return (
     <HeroSurface>
       <Row style={styles.row}>
-        <KitCover name={summary.name} grade={summary.grade} size={96} />
+        <KitCover name={summary.name} grade={summary.grade} size={coverSize} />
         <View style={styles.texts}>
           <Text role="heading" variant="title" color="onHero" isCompact>
             {summary.name}

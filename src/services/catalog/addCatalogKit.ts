@@ -21,6 +21,7 @@ export async function addCatalogKit(
   catalogId: string,
   task: LongTask,
 ): Promise<AddedKit> {
+  task.reportProgress(0, 'Getting the part list');
   const kit = await fetchCatalogKit(services, catalogId, task.signal).catch((cause: unknown) => {
     if (!(cause instanceof CatalogError)) throw cause;
     throw new UserFacingError(`${CATALOG_FAILURE_MESSAGES[cause.failure]}.`, { cause });

@@ -58,8 +58,8 @@ async function downloadPage(
 ): Promise<ManualPage> {
   const { catalogApi, fileStore } = services;
   const pageName = `Page ${page.pageNo} of the manual`;
-  const imageUri = `${directory}/image.jpg`;
-  const thumbnailUri = `${directory}/thumbnail.jpg`;
+  const imageUri = `${directory}/image${getImageExtension(page.imageUri)}`;
+  const thumbnailUri = `${directory}/thumbnail${getImageExtension(page.thumbnailUri)}`;
   const options = { signal, timeoutMs: CATALOG_TIMEOUT_MS };
   try {
     await fileStore.downloadFile(catalogApi.getImageUrl(page.imageUri), imageUri, options);
@@ -76,4 +76,9 @@ async function downloadPage(
     await assertUsableImage(services, { ...file, fileName: pageName });
   }
   return { ...page, imageUri, thumbnailUri };
+}
+
+/** The server stores JPEG and PNG. No other part of its path reaches a local file name. */
+function getImageExtension(imagePath: string): string {
+  return imagePath.endsWith('.png') ? '.png' : '.jpg';
 }
