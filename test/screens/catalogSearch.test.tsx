@@ -18,7 +18,9 @@ async function browseCatalog(arrange?: (services: TestServices) => unknown) {
   return services;
 }
 
-function setOnline({ networkMonitor }: TestServices, isOnline: boolean) {
+/** Simulates airplane mode, in which the monitor reports offline and requests fail. */
+function setOnline({ catalogApi, networkMonitor }: TestServices, isOnline: boolean) {
+  catalogApi.mode = isOnline ? 'available' : 'unreachable';
   return act(async () => networkMonitor.setOnline(isOnline));
 }
 
@@ -190,7 +192,7 @@ describe('offline', () => {
   });
 
   test('an empty cache explains itself', async () => {
-    await openCatalog(({ networkMonitor }) => networkMonitor.setOnline(false));
+    await openCatalog(freshServices => setOnline(freshServices, false));
 
     await expectVisible(OFFLINE_MESSAGE);
     await expectVisible('No saved results yet');
@@ -222,7 +224,7 @@ describe('offline', () => {
   });
 
   test('the search runs when the connection returns', async () => {
-    const services = await openCatalog(({ networkMonitor }) => networkMonitor.setOnline(false));
+    const services = await openCatalog(freshServices => setOnline(freshServices, false));
     await expectVisible('No saved results yet');
 
     await setOnline(services, true);
@@ -236,7 +238,6 @@ describe('offline', () => {
     await expectVisible('No saved results yet');
     await setOnline(services, false);
 
-    services.catalogApi.mode = 'available';
     await setOnline(services, true);
 
     await expectVisible('Example Robot');
