@@ -41,7 +41,7 @@ test('fast taps are all stored', async ({ page }) => {
     labels.map(label => `${label} cut`),
   );
 
-  // A read waits for the pending writes, and this one follows the write that opening Batch makes.
+  // Batch shows its chooser after a read, and reads queue behind the pending writes.
   await tapButton(page, 'Go back');
   await tapButton(page, 'Batch');
   await expect(getCheckbox(page, 'Hull')).toBeVisible();

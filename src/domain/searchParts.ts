@@ -1,5 +1,3 @@
-import { partition } from 'es-toolkit';
-
 import { formatPartLabel, type Runner } from './kit';
 import { parsePartLabel } from './partList/parsePartLabel';
 import { normalizeRunnerCode } from './runnerCodes';
@@ -9,7 +7,7 @@ const SEPARATOR = '-';
 const SEPARATORS = /[ -]+/g;
 
 /**
- * Finds the parts that `text` names, followed by those whose label begins with it. A number alone
+ * Finds the parts that `text` names, and those whose label begins with it. A number alone
  * names that part on every runner.
  */
 export function searchParts(groups: readonly RunnerGroup[], text: string): PartGroup[] {
@@ -23,7 +21,7 @@ export function searchParts(groups: readonly RunnerGroup[], text: string): PartG
   const isExactMatch = (part: PartGroup): boolean =>
     labels.includes(part.label) || String(part.number) === prefix;
 
-  const matches = groups.flatMap(({ runner, parts }) => {
+  return groups.flatMap(({ runner, parts }) => {
     const labelStarts = getLabelStarts(runner, prefix.includes(SEPARATOR));
     return parts.filter(
       part =>
@@ -31,7 +29,6 @@ export function searchParts(groups: readonly RunnerGroup[], text: string): PartG
         labelStarts.some(start => `${start}${part.number}`.startsWith(prefix)),
     );
   });
-  return partition(matches, isExactMatch).flat();
 }
 
 function normalizeLabel(text: string): string {

@@ -1,8 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Scissors from 'lucide-react-native/icons/scissors';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
@@ -11,8 +12,8 @@ import { IconButton } from '@/components/common/IconButton';
 import type { ButtonProps } from '@/components/common/PrimaryButton';
 import { Row } from '@/components/common/Row';
 import { getReadOnlyReason } from '@/domain/build';
-import type { PartEntry } from '@/domain/partIndex';
-import { getPartProgress } from '@/domain/progress';
+import { createCutQuantitySelector } from '@/domain/cutQuantitySelector';
+import type { IndexedSection } from '@/domain/partIndex';
 import { type BuildData, useProgress } from '@/hooks/useBuild';
 import { useBuildActions } from '@/hooks/useBuildActions';
 import { usePreference } from '@/hooks/usePreferences';
@@ -22,7 +23,7 @@ import { GUTTER, SPACING } from '@/theme/metrics';
 import { CutCounter } from './CutCounter';
 
 interface ChecklistToolbarProps extends Pick<BuildData, 'build'> {
-  entries: readonly PartEntry[];
+  sections: readonly IndexedSection[];
   actions: ProgressActions;
   /** Follows the progress bar. */
   status?: ReactNode;
@@ -32,19 +33,26 @@ interface ChecklistToolbarProps extends Pick<BuildData, 'build'> {
 
 export function ChecklistToolbar({
   build,
-  entries,
+  sections,
   actions,
   status,
   secondButton,
 }: ChecklistToolbarProps): ReactElement {
-  const areAllCut = useProgress(build.buildId, progress =>
-    entries.every(entry => getPartProgress(progress, entry).cut),
+  const selectCutQuantity = useMemo(() => createCutQuantitySelector(sections), [sections]);
+  const totalQuantity = sumBy(sections, section => section.totalQuantity);
+  const areAllCut = useProgress(
+    build.buildId,
+    progress => selectCutQuantity(progress) === totalQuantity,
   );
   const readOnlyReason = getReadOnlyReason(build.state);
 
   return (
     <View style={styles.toolbar}>
-      <CutCounter buildId={build.buildId} entries={entries}>
+      <CutCounter
+        buildId={build.buildId}
+        selectCutQuantity={selectCutQuantity}
+        totalQuantity={totalQuantity}
+      >
         {status}
         <DonePartsToggle />
       </CutCounter>
@@ -55,7 +63,7 @@ export function ChecklistToolbar({
             icon={Scissors}
             disabled={areAllCut}
             style={styles.button}
-            onPress={() => actions.markAllCut(entries)}
+            onPress={() => actions.markAllCut(sections.flatMap(section => section.entries))}
           />
           {secondButton && <Button {...secondButton} style={styles.button} />}
         </Row>

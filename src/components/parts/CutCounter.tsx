@@ -4,20 +4,24 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { getProgressPercent } from '@/domain/build';
-import { type PartEntry, sumQuantity } from '@/domain/partIndex';
-import { getCutQuantity } from '@/domain/progress';
+import type { BuildProgress } from '@/domain/progress';
 import { useProgress } from '@/hooks/useBuild';
 
 interface CutCounterProps {
   buildId: string;
-  entries: readonly PartEntry[];
+  selectCutQuantity(progress: BuildProgress): number;
+  totalQuantity: number;
   /** Follows the bar. */
   children?: ReactNode;
 }
 
-export function CutCounter({ buildId, entries, children }: CutCounterProps): ReactElement {
-  const cutQuantity = useProgress(buildId, progress => getCutQuantity(progress, entries));
-  const totalQuantity = sumQuantity(entries);
+export function CutCounter({
+  buildId,
+  selectCutQuantity,
+  totalQuantity,
+  children,
+}: CutCounterProps): ReactElement {
+  const cutQuantity = useProgress(buildId, selectCutQuantity);
   return (
     <Row>
       <Text variant="title" isCompact>

@@ -66,7 +66,6 @@ export function PartChecklist(props: PartChecklistProps): ReactElement {
               build={build}
               partIndex={partIndex}
               part={openPart}
-              defect={defects[openPart.partId]}
               onDismiss={() => setOpenPart(null)}
             />
           )}

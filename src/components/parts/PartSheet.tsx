@@ -10,10 +10,11 @@ import { CardRow } from '@/components/common/Card';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/overlay/Sheet';
-import { type DefectKind, formatDefect, type PartDefect } from '@/domain/partDefect';
+import { type DefectKind, formatDefect } from '@/domain/partDefect';
 import { sumQuantity } from '@/domain/partIndex';
 import type { PartGroup } from '@/domain/runnerGroups';
 import type { BuildData } from '@/hooks/useBuild';
+import { useDefects } from '@/hooks/useDefects';
 import { useManual } from '@/hooks/useKit';
 import { SPACING } from '@/theme/metrics';
 
@@ -23,7 +24,6 @@ import { PartUsageRow } from './PartUsageRow';
 
 interface PartSheetProps extends BuildData {
   part: PartGroup;
-  defect: PartDefect | undefined;
   onDismiss(): void;
 }
 
@@ -32,10 +32,10 @@ export function PartSheet({
   build: { buildId, kitId },
   partIndex,
   part,
-  defect,
   onDismiss,
 }: PartSheetProps): ReactElement {
   const manualQuery = useManual(kitId);
+  const defect = useDefects(buildId).data?.[part.partId];
   const [chosenKind, setChosenKind] = useState<DefectKind | null>(null);
   const entries = partIndex.entriesByPartId[part.partId] ?? [];
 

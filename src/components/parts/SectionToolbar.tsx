@@ -15,11 +15,8 @@ interface SectionToolbarProps extends Pick<BuildData, 'build'> {
   actions: ProgressActions;
 }
 
-export function SectionToolbar({
-  build,
-  section: { id: sectionId, entries },
-  actions,
-}: SectionToolbarProps): ReactElement {
+export function SectionToolbar({ build, section, actions }: SectionToolbarProps): ReactElement {
+  const { id: sectionId, entries } = section;
   const { state, areAllPartsDone } = useProgress(build.buildId, progress => ({
     state: getSectionProgress(progress, sectionId).state,
     areAllPartsDone: entries.length > 0 && entries.every(entry => isPartDone(progress, entry)),
@@ -29,7 +26,7 @@ export function SectionToolbar({
   return (
     <ChecklistToolbar
       build={build}
-      entries={entries}
+      sections={[section]}
       actions={actions}
       status={<SectionStateChip state={state} />}
       secondButton={{

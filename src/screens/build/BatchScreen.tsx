@@ -75,7 +75,7 @@ function Batch({
           <StackHeader title="Batch" subtitle={describeBatch(sections, partIndex.sections.length)}>
             <IconButton {...chooseButton} />
           </StackHeader>
-          <ChecklistToolbar build={build} entries={entries} actions={actions} />
+          <ChecklistToolbar build={build} sections={sections} actions={actions} />
           <PartChecklist
             key={sectionIds.join()}
             build={build}

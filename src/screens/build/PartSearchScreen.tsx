@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
@@ -42,6 +42,8 @@ function PartSearch({
   const groups = useMemo(() => groupKitByRunner(partIndex), [partIndex]);
   const parts = useMemo(() => searchParts(groups, searchText), [groups, searchText]);
   const usedRunners = groups.filter(group => group.parts.length > 0).map(group => group.runner);
+  const listRef = useRef<FlashListRef<PartGroup>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
 
   return (
     <>
@@ -51,7 +53,8 @@ function PartSearch({
             <SearchHint searchText={searchText} runners={usedRunners} onSearch={setText} />
           ) : (
             <FlashList
-              key={searchText}
+              ref={listRef}
+              maintainVisibleContentPosition={{ disabled: true }}
               data={parts}
               keyExtractor={part => part.partId}
               keyboardShouldPersistTaps="handled"

@@ -74,7 +74,6 @@ function RunnerList({
           build={build}
           partIndex={partIndex}
           part={openPart}
-          defect={defects[openPart.partId]}
           onDismiss={() => setOpenPart(null)}
         />
       )}
