@@ -32,28 +32,37 @@ export function isSearchTextTooShort(text: string): boolean {
   return text !== '' && [...text].length < MIN_SEARCH_TEXT_LENGTH;
 }
 
+/** As a list's React key, it starts the results of each filter at the top. */
+export function getFilterKey({ text, grade }: CatalogFilter): string {
+  return `${grade} ${text}`;
+}
+
 export function summarizeKit({ definition }: CatalogKit): CatalogSummary {
   const { catalogId, name, grade, scale, sections } = definition;
   return { catalogId, name, grade, scale, sectionCount: sections.length };
 }
 
 /**
- * Returns the matching kits, sorted by name. Only the server knows alternative names and corrects
- * typos, so a kit also matches each search text that has found it before.
+ * Returns a function that lists the matching kits by name. Only the server knows alternative names
+ * and corrects typos, so a kit also matches each search text that has found it before.
  */
-export function searchCachedSummaries(
+export function createCachedSearch(
   entries: readonly CachedSummary[],
-  { text, grade }: CatalogFilter,
-): CatalogSummary[] {
-  const searchText = normalizeSearchText(text);
-  const isMatch = createSearchMatcher(text);
-  return entries
-    .filter(({ summary }) => grade === null || summary.grade === grade)
-    .filter(
-      ({ summary, searchTexts }) =>
-        searchTexts.includes(searchText) ||
-        isMatch(normalizeSearchText(`${summary.grade} ${summary.name}`)),
-    )
-    .map(({ summary }) => summary)
-    .sort((left, right) => compareNaturally(left.name, right.name));
+): (filter: CatalogFilter) => CatalogSummary[] {
+  const indexedEntries = entries
+    .map(({ summary, searchTexts }) => ({
+      summary,
+      searchTexts,
+      normalizedName: normalizeSearchText(`${summary.grade} ${summary.name}`),
+    }))
+    .sort((left, right) => compareNaturally(left.summary.name, right.summary.name));
+
+  return ({ text, grade }) => {
+    const searchText = normalizeSearchText(text);
+    const isMatch = createSearchMatcher(text);
+    return indexedEntries
+      .filter(entry => grade === null || entry.summary.grade === grade)
+      .filter(entry => entry.searchTexts.includes(searchText) || isMatch(entry.normalizedName))
+      .map(entry => entry.summary);
+  };
 }

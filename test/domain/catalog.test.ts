@@ -1,4 +1,4 @@
-import { type CachedSummary, isSearchTextTooShort, searchCachedSummaries } from '@/domain/catalog';
+import { type CachedSummary, createCachedSearch, isSearchTextTooShort } from '@/domain/catalog';
 import type { Grade } from '@/domain/kit';
 
 function createEntry(name: string, grade: Grade, searchTexts: string[] = []): CachedSummary {
@@ -12,7 +12,7 @@ const ENTRIES = [
 ];
 
 function searchNames(text: string, grade: Grade | null = null) {
-  return searchCachedSummaries(ENTRIES, { text, grade }).map(summary => summary.name);
+  return createCachedSearch(ENTRIES)({ text, grade }).map(summary => summary.name);
 }
 
 test.each([

@@ -110,7 +110,9 @@ describe('searching', () => {
     });
 
     await expectAbsent('Damaged');
-    expect(await fileStore.readText(LOG_PATH)).toContain('kits[3] is malformed');
+    await waitFor(async () =>
+      expect(await fileStore.readText(LOG_PATH)).toContain('kits[3] is malformed'),
+    );
   });
 
   test('a failed cache write does not hide the results', async () => {

@@ -71,5 +71,10 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.sm,
   },
-  stacked: { flexDirection: 'column', alignItems: 'flex-end' },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'flex-end',
+    paddingLeft: 0,
+    paddingRight: SPACING.xs,
+  },
 });

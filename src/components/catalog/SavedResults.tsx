@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryContent } from '@/components/common/QueryContent';
-import { type CatalogFilter, searchCachedSummaries } from '@/domain/catalog';
+import { type CatalogFilter, createCachedSearch, getFilterKey } from '@/domain/catalog';
 import { useCachedSummaries } from '@/hooks/useCatalog';
 
 import { CatalogList } from './CatalogList';
@@ -11,15 +11,13 @@ import { CatalogList } from './CatalogList';
 /** Searches the kits that earlier requests have cached. */
 export function SavedResults({ filter }: { filter: CatalogFilter }): ReactElement {
   const cacheQuery = useCachedSummaries();
-  const summaries = useMemo(
-    () => searchCachedSummaries(cacheQuery.data ?? [], filter),
-    [cacheQuery.data, filter],
-  );
+  const searchCache = useMemo(() => createCachedSearch(cacheQuery.data ?? []), [cacheQuery.data]);
+  const summaries = useMemo(() => searchCache(filter), [searchCache, filter]);
   return (
     <QueryContent query={cacheQuery}>
       {entries =>
         summaries.length > 0 ? (
-          <CatalogList title="Saved results" summaries={summaries} />
+          <CatalogList key={getFilterKey(filter)} title="Saved results" summaries={summaries} />
         ) : (
           <EmptyState
             icon={CloudOff}

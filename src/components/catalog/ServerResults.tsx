@@ -9,7 +9,7 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PrimaryButton } from '@/components/common/PrimaryButton';
-import type { CatalogFilter } from '@/domain/catalog';
+import { type CatalogFilter, getFilterKey } from '@/domain/catalog';
 import { shortenKitName } from '@/domain/kitFields';
 import type { CatalogSearch } from '@/hooks/useCatalog';
 import { GUTTER, SPACING } from '@/theme/metrics';
@@ -42,6 +42,7 @@ export function ServerResults({ filter, search, onClearGrade }: ServerResultsPro
   }
   return (
     <CatalogList
+      key={getFilterKey(filter)}
       title={isSearching ? 'Searching…' : getTitle(filter)}
       titleAccessory={
         isSearching && <ActivityIndicator aria-label="Loading" color={colors.accent} />

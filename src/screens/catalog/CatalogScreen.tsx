@@ -36,17 +36,10 @@ export function CatalogScreen(): ReactElement {
         />
       );
     }
-    // A new key starts the results of each filter at the top.
-    const key = `${grade} ${text}`;
     return search.failure === null ? (
-      <ServerResults
-        key={key}
-        filter={filter}
-        search={search}
-        onClearGrade={() => setGrade(null)}
-      />
+      <ServerResults filter={filter} search={search} onClearGrade={() => setGrade(null)} />
     ) : (
-      <SavedResults key={key} filter={filter} />
+      <SavedResults filter={filter} />
     );
   }
 
