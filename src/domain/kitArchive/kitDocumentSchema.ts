@@ -20,11 +20,11 @@ function createOptionalTextSchema(schema: z.ZodString): z.ZodType<string | null>
     .pipe(schema.nullable());
 }
 
-function createListSchema<T>(record: z.ZodType<T>, maxCount: number): z.ZodType<T[]> {
+function createListSchema<T>(record: z.ZodType<T>, maxCount: number, noun: string): z.ZodType<T[]> {
   // The length is checked first, so that an oversized list is refused without reading its records.
   return z
     .array(z.unknown())
-    .max(maxCount, `more than the limit of ${maxCount}`)
+    .max(maxCount, `a kit can have up to ${maxCount} ${noun}`)
     .pipe(z.array(record))
     .default(() => []);
 }
@@ -77,7 +77,7 @@ const step = z.object({
   sectionId: id,
   pageId: id,
   crop: z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() }),
-  partIds: createListSchema(id, LIMITS.sectionPartCount),
+  partIds: createListSchema(id, LIMITS.sectionPartCount, 'parts'),
 });
 
 export const versionedDocumentSchema = z.object({ formatVersion: z.int().min(1) });
@@ -96,10 +96,10 @@ export const kitDocumentSchema = z.object({
     .nullish()
     .transform(text => parseScale(text ?? ''))
     .pipe(z.string().max(LIMITS.scaleLength).nullable()),
-  runners: createListSchema(runner, LIMITS.runnerCount),
-  sections: createListSchema(section, LIMITS.sectionCount),
-  parts: createListSchema(part, LIMITS.runnerCount * LIMITS.partNumber),
-  sectionParts: createListSchema(sectionPart, LIMITS.sectionPartCount),
-  pages: createListSchema(page, LIMITS.manualPageCount),
-  steps: createListSchema(step, LIMITS.manualStepCount),
+  runners: createListSchema(runner, LIMITS.runnerCount, 'runners'),
+  sections: createListSchema(section, LIMITS.sectionCount, 'sections'),
+  parts: createListSchema(part, LIMITS.runnerCount * LIMITS.partNumber, 'parts'),
+  sectionParts: createListSchema(sectionPart, LIMITS.sectionPartCount, 'parts'),
+  pages: createListSchema(page, LIMITS.manualPageCount, 'pages'),
+  steps: createListSchema(step, LIMITS.manualStepCount, 'steps'),
 });

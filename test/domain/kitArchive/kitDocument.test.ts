@@ -84,7 +84,7 @@ test.each([
       ],
     },
   ],
-  ['runners: more than the limit of 60', { runners: Array(61).fill({}) }],
+  ['up to 60 runners', { runners: Array(61).fill({}) }],
 ])('refuses with %j', (message, fields) => {
   expect(() => parseWith(fields)).toThrow(message);
 });
