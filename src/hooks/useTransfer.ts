@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getManual } from '@/database/repositories/manualRepository';
-import { isCatalogKitOwned } from '@/database/repositories/transferRepository';
+import { isKitOwned } from '@/database/repositories/transferRepository';
 import { formatCount } from '@/domain/formatText';
 import type { Services } from '@/services/Services';
 import { withTemporaryDirectory } from '@/services/temporaryDirectory';
@@ -85,10 +85,10 @@ export function useExportCollection(): () => void {
 }
 
 async function confirmRepeatedKit({ database }: Services, { kit }: KitArchive): Promise<boolean> {
-  if (kit.catalogId === null || !(await isCatalogKitOwned(database, kit.catalogId))) return true;
+  if (!(await isKitOwned(database, kit))) return true;
   return requestConfirmation({
     title: 'Already in collection',
-    message: `You already have ${kit.name}. Another copy gets its own progress.`,
+    message: `You already have ${kit.name}. A second copy keeps its own progress.`,
     confirmLabel: 'Add anyway',
   });
 }

@@ -5,7 +5,7 @@ import { ROWS_PER_STATEMENT } from '@/database/insertRows';
 import type { Database, DatabaseTransaction } from '@/database/schema';
 import { isBuildActive } from '@/domain/build';
 import type { CollectionKit } from '@/domain/collectionCsv/importChoices';
-import { EMPTY_MANUAL, EMPTY_PART_LIST } from '@/domain/kit';
+import { EMPTY_MANUAL, EMPTY_PART_LIST, type Kit } from '@/domain/kit';
 
 import { insertKits, type NewKit } from './kitRepository';
 
@@ -20,14 +20,18 @@ export function listCollectionKits(database: Database): Promise<CollectionKit[]>
     .execute();
 }
 
-export async function isCatalogKitOwned(database: Database, catalogId: string): Promise<boolean> {
-  const query = database.selectFrom('kit').select('id').where('catalogId', '=', catalogId);
-  return (await query.limit(1).executeTakeFirst()) !== undefined;
-}
-
-export async function isKitCustom(database: Database, kitId: string): Promise<boolean> {
-  const query = database.selectFrom('kit').select('isCustom').where('id', '=', kitId);
-  return (await query.executeTakeFirstOrThrow()).isCustom === 1;
+/** A kit file from another builder has no `catalogId`, so the name and the grade match too. */
+export async function isKitOwned(
+  database: Database,
+  { catalogId, name, grade }: Pick<Kit, 'catalogId' | 'name' | 'grade'>,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('kit')
+    .select('id')
+    .where(eb => eb.or([eb('catalogId', '=', catalogId), eb.and({ name, grade })]))
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 /** Returns when a CSV file with `contentHash` was last imported, or null. */

@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit';
 import prettyBytes from 'pretty-bytes';
 
 import { getKitDefinition } from '@/database/repositories/kitRepository';
-import { isKitCustom } from '@/database/repositories/transferRepository';
 import { EMPTY_MANUAL, type KitDefinition } from '@/domain/kit';
 import { createKitFileName } from '@/domain/kitArchive/createKitFileName';
 import {
@@ -57,9 +56,8 @@ async function readSharedKit(
   { kitId, includesManual }: KitArchiveRequest,
 ): Promise<KitDefinition> {
   const kit = await getKitDefinition(database, kitId);
-  // A catalog replaces the kit with the same id, which a builder's own version must not do.
-  const catalogId = (await isKitCustom(database, kitId)) ? null : kit.catalogId;
-  return { ...kit, ...(!includesManual && EMPTY_MANUAL), catalogId };
+  // A catalog replaces the kit with the same id. This copy may be edited, renamed or without pages.
+  return { ...kit, ...(!includesManual && EMPTY_MANUAL), catalogId: null };
 }
 
 function createPagePath({ pageNo, imageUri }: KitDocumentPage): string {

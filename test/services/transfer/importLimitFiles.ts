@@ -1,5 +1,6 @@
 /** Run by `importLimits.test.ts` in a process of its own. It prints the outcome of each file. */
 import { range } from 'es-toolkit';
+import { zipSync } from 'fflate';
 
 import { LIMITS } from '@/domain/limits';
 
@@ -38,7 +39,7 @@ function createKitWithImage(image: Uint8Array) {
 
 /** Only the declared size is large, which is all that is read before the refusal. */
 function createOversizedKit(): FakeFile {
-  const content = Buffer.from(createZipFile(createKitEntries()).content);
+  const content = Buffer.from(zipSync(createKitEntries(), { level: 0 }));
   const sizeOffset = content.indexOf(CENTRAL_HEADER_SIGNATURE) + UNPACKED_SIZE_OFFSET;
   content.writeUInt32LE(LIMITS.kitArchiveUnpackedByteCount + 1, sizeOffset);
   return { fileName: 'kit.zip', content };

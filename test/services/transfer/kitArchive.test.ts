@@ -169,6 +169,12 @@ describe('sharing', () => {
     expect(await describeKit(receiver)).toEqual(await describeKit(sender));
   });
 
+  test('leaves out the catalogId, so that the copy cannot replace the catalog’s kit', async () => {
+    const services = await importEntries(createKitEntries({ catalogId: 'hg-example-robot' }));
+
+    expect(readKitJson(await shareKit(services)).catalogId).toBeNull();
+  });
+
   test('leaves out the notes', async () => {
     const services = await importEntries();
     await services.database.updateTable('kit').set({ notes: 'Private' }).execute();
