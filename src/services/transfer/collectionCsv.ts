@@ -31,6 +31,8 @@ export interface CollectionCsv {
 
 /** Enough text to hold the header of a part list. */
 const PART_LIST_SAMPLE_LENGTH = 10_000;
+/** UTF-16 without a byte order mark is valid UTF-8, with a zero beside each Latin letter. */
+const UTF_16_START = /^.?\0/s;
 const ENCODING_MESSAGE =
   'This file isn’t saved as UTF-8. In Excel, choose Save As and then “CSV UTF-8”. In Numbers or Google Sheets, export it as CSV.';
 
@@ -44,8 +46,7 @@ export async function readCollectionCsv(
       ? new UserFacingError(ENCODING_MESSAGE, { cause })
       : cause;
   });
-  // UTF-16 without a byte order mark is valid UTF-8, with a zero after each Latin letter.
-  if (text.includes('\0')) throw new UserFacingError(ENCODING_MESSAGE);
+  if (UTF_16_START.test(text)) throw new UserFacingError(ENCODING_MESSAGE);
   if (findPartTable(text.slice(0, PART_LIST_SAMPLE_LENGTH))?.mapping.runner !== undefined) {
     throw new UserFacingError(
       'This is the part list of one kit. Copy its text, create a custom kit, and choose “Type or paste a list”.',
