@@ -140,7 +140,7 @@ describe('collection CSV', () => {
 
     await press('Go back');
 
-    await expectVisible('Leave without importing?');
+    expect(await screen.findByText('Leave without importing?')).toBeOnTheScreen();
   });
 
   test('closes the preview after the import, without a question', async () => {
@@ -167,7 +167,7 @@ describe('collection CSV', () => {
   test('names the limit of a file that is too large', async () => {
     await pickFile(createCsvFile('a'.repeat(5_000_001)));
 
-    await expectVisible('stash.csv is too large. A CSV file can be up to 5 MB.');
+    expect(await screen.findByText('stash.csv is too large. A CSV file can be up to 5 MB.')).toBeOnTheScreen();
   });
 });
 
@@ -183,7 +183,7 @@ describe('kit file', () => {
 
     await pickFile(createZipFile(createKitEntries({ sections })));
 
-    await expectVisible('Section “Stand” has no parts and was left out.');
+    expect(await screen.findByText('Section “Stand” has no parts and was left out.')).toBeOnTheScreen();
   });
 
   test.each([
@@ -195,7 +195,7 @@ describe('kit file', () => {
 
     await pickFile(createZipFile(createKitEntries({ catalogId: 'hg-robot' })), services);
 
-    await expectVisible('Already in collection');
+    expect(await screen.findByText('Already in collection')).toBeOnTheScreen();
   });
 
   test('adds a second copy on request', async () => {

@@ -1,15 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
 
+import { Card, Divider } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { describeColumns, FIELD_LABELS } from '@/domain/collectionCsv/describeColumns';
 import type { CollectionField } from '@/domain/collectionCsv/readCollectionTable';
 import type { CollectionImport } from '@/hooks/useCollectionImport';
-import { SPACING } from '@/theme/metrics';
 
 interface ColumnSheetProps {
   preview: CollectionImport;
@@ -23,6 +21,7 @@ const NO_COLUMN = { index: undefined, title: 'None', example: 'Leave this field 
 export function ColumnSheet({ preview, field, onDismiss }: ColumnSheetProps): ReactElement {
   const { mapping, hasHeader = true } = preview.options;
   const columns = describeColumns(preview.csv.table, hasHeader);
+  const choices = field === 'name' ? columns : [NO_COLUMN, ...columns];
 
   function selectColumn(columnIndex: number | undefined): void {
     preview.changeOptions({ mapping: { ...mapping, [field]: columnIndex } });
@@ -30,11 +29,11 @@ export function ColumnSheet({ preview, field, onDismiss }: ColumnSheetProps): Re
   }
 
   return (
-    <Sheet title={`Column for ${FIELD_LABELS[field]}`} isFullHeight onDismiss={onDismiss}>
-      <View role="radiogroup" aria-label="Columns" style={styles.list}>
-        <FlashList
-          data={field === 'name' ? columns : [NO_COLUMN, ...columns]}
-          renderItem={({ item: { index, title, example } }) => (
+    <Sheet title={`Column for ${FIELD_LABELS[field]}`} onDismiss={onDismiss}>
+      <Card role="radiogroup" aria-label="Columns">
+        {choices.map(({ index, title, example }, choiceIndex) => (
+          <Fragment key={choiceIndex}>
+            {choiceIndex > 0 && <Divider />}
             <ListRow
               role="radio"
               aria-checked={index === mapping[field]}
@@ -43,11 +42,9 @@ export function ColumnSheet({ preview, field, onDismiss }: ColumnSheetProps): Re
               accessory={index === mapping[field] && <Icon icon={Check} color="accentText" />}
               onPress={() => selectColumn(index)}
             />
-          )}
-        />
-      </View>
+          </Fragment>
+        ))}
+      </Card>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1, paddingHorizontal: SPACING.xs } });

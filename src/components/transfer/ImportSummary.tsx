@@ -60,8 +60,8 @@ function describePreview({ options, parsed }: CollectionImport): { title: string
     title: formatCount(parsed.entries.length, 'kit'),
     detail:
       problemCount > 0
-        ? `${formatCount(problemCount, 'row')} can’t be imported. See why under Rows to check.`
-        : 'Each row is one kit. Nothing is added until you import.',
+        ? `${formatCount(problemCount, 'row')} can’t be imported. See why below.`
+        : 'Nothing is added until you import.',
   };
 }
 

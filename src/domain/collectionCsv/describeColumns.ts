@@ -23,6 +23,8 @@ export interface ColumnDescription {
 }
 
 const EXAMPLE_ROW_COUNT = 50;
+/** A spreadsheet can save thousands of empty columns. */
+const MAX_COLUMN_COUNT = 100;
 const MAX_TEXT_LENGTH = 60;
 
 function formatCell(cell: string): string {
@@ -38,7 +40,7 @@ export function describeColumns(table: CollectionTable, hasHeader: boolean): Col
   const leadingRows = [table.firstRow, ...table.rows.slice(0, EXAMPLE_ROW_COUNT)];
   const exampleRows = hasHeader ? leadingRows.slice(1) : leadingRows;
   const columnCount = Math.max(...leadingRows.map(row => row.cells.length));
-  return range(columnCount).map(index => ({
+  return range(Math.min(columnCount, MAX_COLUMN_COUNT)).map(index => ({
     index,
     title: getColumnTitle(table, hasHeader, index),
     example: formatCell(exampleRows.map(row => getCell(row, index)).find(Boolean) ?? ''),
