@@ -33,10 +33,15 @@ async function pickFile(file: FakeFile, earlierServices?: TestServices) {
   return services;
 }
 
-async function importKits({ database }: TestServices) {
+/** Collection keeps rendering while the database is read. */
+function readKits({ database }: TestServices) {
+  return waitFor(() => listCollectionKits(database));
+}
+
+async function importKits(services: TestServices) {
   await press(/^Import \d+ kits?$/);
   await expectVisible(/^\d+ kits? imported$/);
-  return listCollectionKits(database);
+  return readKits(services);
 }
 
 async function importGrades(services: TestServices) {
@@ -167,7 +172,9 @@ describe('collection CSV', () => {
   test('names the limit of a file that is too large', async () => {
     await pickFile(createCsvFile('a'.repeat(5_000_001)));
 
-    expect(await screen.findByText('stash.csv is too large. A CSV file can be up to 5 MB.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('stash.csv is too large. A CSV file can be up to 5 MB.'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -183,19 +190,24 @@ describe('kit file', () => {
 
     await pickFile(createZipFile(createKitEntries({ sections })));
 
-    expect(await screen.findByText('Section “Stand” has no parts and was left out.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Section “Stand” has no parts and was left out.'),
+    ).toBeOnTheScreen();
   });
 
   test.each([
     ['catalogId', { name: 'Renamed', catalogId: 'hg-robot' }],
     ['name and grade', { name: 'Example Robot' }],
-  ])('warns about a kit with the same %s', async (_match, outline) => {
+  ])('asks before it adds a kit with the same %s', async (_match, outline) => {
     const services = await createTestServices();
     await seedBuild(services.database, outline);
 
     await pickFile(createZipFile(createKitEntries({ catalogId: 'hg-robot' })), services);
 
-    expect(await screen.findByText('Already in collection')).toBeOnTheScreen();
+    await screen.findByText('Already in collection');
+    await press('Cancel');
+
+    expect(await readKits(services)).toHaveLength(1);
   });
 
   test('adds a second copy on request', async () => {
@@ -206,7 +218,7 @@ describe('kit file', () => {
     await press('Add anyway');
 
     await expectVisible('Example Robot added to backlog');
-    expect(await listCollectionKits(services.database)).toHaveLength(2);
+    expect(await readKits(services)).toHaveLength(2);
   });
 
   async function shareOnlyKit(services: TestServices, choice?: string) {

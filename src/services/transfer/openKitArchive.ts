@@ -8,6 +8,7 @@ import {
 import { LIMITS } from '@/domain/limits';
 import { UserFacingError } from '@/domain/UserFacingError';
 import { type FileEntry, TextEncodingError } from '@/platform/FileStore';
+import { MANIFEST_PATH } from '@/services/backup/backupFormat';
 import { extractPickedArchive } from '@/services/extractArchive';
 import { type LongTask, throwIfCancelled } from '@/services/LongTask';
 import { assertUsableImage } from '@/services/photos/pageImage';
@@ -25,7 +26,6 @@ type ArchiveEntries = ReadonlyMap<string, FileEntry>;
 
 /** As on the server. A kit that reaches every other limit stays below it. */
 const MAX_DOCUMENT_BYTE_COUNT = 50_000_000;
-const BACKUP_MANIFEST_FILE_NAME = 'manifest.json';
 
 /** Extracts and checks a whole kit file. The caller deletes `targetDirectory`. */
 export async function openKitArchive(
@@ -70,7 +70,7 @@ function normalizePath(path: string): string {
 /** File managers that compress a directory put its name in front of every entry. */
 function findRootDirectory(entries: ArchiveEntries): string {
   if (entries.has(KIT_DOCUMENT_FILE_NAME)) return '';
-  if (entries.has(BACKUP_MANIFEST_FILE_NAME)) {
+  if (entries.has(MANIFEST_PATH)) {
     throw new UserFacingError(
       'This is a backup, not a kit file. To use it, open Settings and choose “Restore backup”.',
     );

@@ -29,7 +29,9 @@ test('never guesses a grade from the scale', () => {
 });
 
 test('prefers the grade of a scale to the grade for all', () => {
-  expect(applyChoices({}, { fallback: 'MG', byScale: new Map([['1/144', 'HG']]) }).grade).toBe('HG');
+  expect(applyChoices({}, { fallback: 'MG', byScale: new Map([['1/144', 'HG']]) }).grade).toBe(
+    'HG',
+  );
 });
 
 test('prefers the grade in the file to the grade of a scale', () => {

@@ -11,7 +11,9 @@ let outcomes: Record<LimitFileName, unknown>;
 beforeAll(() => {
   const scriptPath = join(__dirname, 'importLimitFiles.ts');
   const args = [`--max-old-space-size=${HEAP_LIMIT_MB}`, '--import', 'tsx', scriptPath];
-  outcomes = JSON.parse(execFileSync(process.execPath, args, { encoding: 'utf8' })) as typeof outcomes;
+  outcomes = JSON.parse(
+    execFileSync(process.execPath, args, { encoding: 'utf8' }),
+  ) as typeof outcomes;
 });
 
 describe(`with a heap of ${HEAP_LIMIT_MB} MB`, () => {
@@ -31,6 +33,9 @@ describe(`with a heap of ${HEAP_LIMIT_MB} MB`, () => {
     ['tooManyPixels', 'larger than 50 megapixels'],
     ['outsideEntry', 'couldn’t be unpacked'],
   ])('refuses %s with %j and leaves nothing', (name, message) => {
-    expect(outcomes[name]).toEqual({ refusal: expect.stringContaining(message), ...NOTHING_STORED });
+    expect(outcomes[name]).toEqual({
+      refusal: expect.stringContaining(message),
+      ...NOTHING_STORED,
+    });
   });
 });

@@ -87,7 +87,12 @@ describe('import', () => {
       ],
       steps: [
         { section: 'Right Leg', pageNo: 1, crop: { x: 0, y: 0, w: 0.5, h: 0.5 }, partCount: 2 },
-        { section: 'Left Leg', pageNo: 2, crop: { x: 0.25, y: 0.5, w: 0.75, h: 0.5 }, partCount: 1 },
+        {
+          section: 'Left Leg',
+          pageNo: 2,
+          crop: { x: 0.25, y: 0.5, w: 0.75, h: 0.5 },
+          partCount: 1,
+        },
       ],
     });
   });
