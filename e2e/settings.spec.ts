@@ -44,7 +44,7 @@ test('a restore warns of newer progress, and takes it back', async ({ page }) =>
 
   await tapTab(page, 'Settings');
   await pickBackup(page, backup);
-  await expect(page.getByText('This phone has newer progress on Halcyon Mk-II.')).toBeVisible();
+  await expect(page.getByText('This phone has newer progress on Halcyon Mk-II,')).toBeVisible();
   await tapButton(page, 'Restore');
 
   await tapButton(page, 'Continue');

@@ -4,7 +4,7 @@ import { expect, test } from '../support/test';
 import { captureScreen } from './captureScreen';
 
 test('settings', async ({ page }) => {
-  await openApp(page, 'collection');
+  await openApp(page, 'collection', 'manual');
   await tapTab(page, 'Settings');
   await captureScreen(page, 'settings');
   await getVisibleText(page, 'Display').evaluate(heading => heading.scrollIntoView());

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import prettyBytes from 'pretty-bytes';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { UserFacingError } from '@/domain/UserFacingError';
 import { MAX_BACKUP_BYTE_COUNT } from '@/services/backup/backupFormat';
@@ -65,6 +65,8 @@ export function useExportBackup(): () => void {
 export function useRestoreBackup({ isRecovery }: { isRecovery: boolean }): RestoreFlow {
   const queryClient = useQueryClient();
   const [confirmation, setConfirmation] = useState<RestoreConfirmation | null>(null);
+  // An unanswered confirmation would keep the mutation, and its extracted files, forever.
+  useEffect(() => () => confirmation?.resolve(false), [confirmation]);
 
   async function confirmRestore(services: Services, backup: ValidatedBackup): Promise<boolean> {
     const contents = getBackupContents(backup);

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
 
 import { loadPreferences } from '@/services/preferences';
@@ -26,7 +26,8 @@ beforeEach(async () => {
 
 async function openSettings() {
   await renderApp(services);
-  await press('Settings', 'tab');
+  // `press` would return while the storage is still being measured.
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await expectAbsent('…');
 }
 
@@ -141,7 +142,7 @@ describe('restore', () => {
       await seedBuild(services.database, { name });
     await pickBackup(bytes);
     expect(
-      await screen.findByText(/The backup doesn’t have Aurora, Bastion and 1 other kit\./),
+      await screen.findByText(/The backup doesn’t have Aurora and 2 other kits,/),
     ).toBeOnTheScreen();
   });
 
@@ -149,7 +150,7 @@ describe('restore', () => {
     await services.database.deleteFrom('kitDraft').execute();
     await pickBackup(await createBackupBytes(services));
     expect(await screen.findByText('Restore this backup?')).toBeOnTheScreen();
-    expect(screen.queryByText(/Restoring removes/)).toBeNull();
+    expect(screen.queryByText(/will be (lost|removed|discarded)/)).toBeNull();
   });
 
   test('changes nothing when it is declined', async () => {

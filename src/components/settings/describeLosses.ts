@@ -1,8 +1,6 @@
 import { formatCount } from '@/domain/formatText';
 import type { RestoreLosses } from '@/services/backup/restorePreview';
 
-const MAX_LISTED_NAME_COUNT = 2;
-
 /** Returns null when a restore loses nothing that can be detected. */
 export function describeLosses({
   newerKitNames,
@@ -10,17 +8,17 @@ export function describeLosses({
   draftCount,
 }: RestoreLosses): string | null {
   const sentences = [
-    newerKitNames.length > 0 && `This phone has newer progress on ${formatNames(newerKitNames)}.`,
-    absentKitNames.length > 0 && `The backup doesn’t have ${formatNames(absentKitNames)}.`,
-    draftCount > 0 && `The kit editor holds ${formatCount(draftCount, 'unsaved draft')}.`,
+    newerKitNames.length > 0 &&
+      `This phone has newer progress on ${formatNames(newerKitNames)}, which will be lost.`,
+    absentKitNames.length > 0 &&
+      `The backup doesn’t have ${formatNames(absentKitNames)}, which will be removed.`,
+    draftCount > 0 && `${formatCount(draftCount, 'unsaved kit draft')} will be discarded.`,
   ].filter(Boolean);
-  return sentences.length > 0 ? `${sentences.join(' ')} Restoring removes this.` : null;
+  return sentences.length > 0 ? sentences.join(' ') : null;
 }
 
-function formatNames(names: readonly string[]): string {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT);
-  const otherCount = names.length - listedNames.length;
-  return otherCount > 0
-    ? `${listedNames.join(', ')} and ${formatCount(otherCount, 'other kit')}`
-    : listedNames.join(' and ');
+function formatNames([firstName = '', ...otherNames]: readonly string[]): string {
+  return otherNames.length > 0
+    ? `${firstName} and ${formatCount(otherNames.length, 'other kit')}`
+    : firstName;
 }

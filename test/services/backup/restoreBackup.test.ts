@@ -1,5 +1,3 @@
-import { cpSync } from 'node:fs';
-
 import type { BackupRecords } from '@/database/repositories/backupRepository';
 import { applyBuildAction, recordBuildActivity } from '@/database/repositories/buildRepository';
 import { updatePartProgress } from '@/database/repositories/progressRepository';
@@ -9,7 +7,6 @@ import { getRestoreLosses } from '@/services/backup/restorePreview';
 import { deleteLeftoverFiles } from '@/services/startup/leftoverFiles';
 
 import { seedBuild } from '../../../dev/sampleData/seedBuild';
-import { createTemporaryDirectory } from '../../fakes/platform/createTemporaryDirectory';
 import {
   createBackupBytes,
   createSampleBackup,
@@ -22,6 +19,7 @@ import {
 } from '../../support/backups';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
 import { expectAtomic } from '../../support/failureInjection';
+import { snapshotEveryWrite } from '../../support/snapshotEveryWrite';
 import { readAllRows } from '../../support/storedState';
 
 let sample: Awaited<ReturnType<typeof createSampleBackup>>;
@@ -90,13 +88,7 @@ describe('a failure at any write leaves the previous state', () => {
 test('a process that ends at any write leaves the previous or the restored state', async () => {
   const previous = await readCollection(services);
   const backup = await readBackupBytes(services, sample.bytes);
-  const snapshotDirectories: string[] = [];
-  function takeSnapshot() {
-    snapshotDirectories.push(createTemporaryDirectory());
-    cpSync(services.rootDirectory, snapshotDirectories.at(-1)!, { recursive: true });
-  }
-  services.databaseFile.onStatement = takeSnapshot;
-  services.fileStore.onWrite = takeSnapshot;
+  const snapshotDirectories = snapshotEveryWrite(services);
 
   await restoreBackup(services, backup, createTask());
 

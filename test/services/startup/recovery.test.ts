@@ -3,9 +3,11 @@ import { truncateSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 
 import { BACKUP_TABLES } from '@/database/repositories/backupRepository';
+import { createServices } from '@/services/Services';
 import { openCollection } from '@/services/startup/openCollection';
 import { archiveDatabaseFiles, recoverFromBackup } from '@/services/startup/recovery';
 
+import { createFakePlatformServices } from '../../fakes/platform/createFakePlatformServices';
 import {
   createSampleBackup,
   createTask,
@@ -20,6 +22,7 @@ import {
   readDatabaseBytes,
   setDatabaseVersion,
 } from '../../support/damageDatabase';
+import { snapshotEveryWrite } from '../../support/snapshotEveryWrite';
 import { failStatements } from '../../support/storedState';
 
 let services: TestServices;
@@ -125,6 +128,24 @@ describe('with a corrupt database', () => {
     await failRecovery();
     await recoverFromSample();
     expect(await openCollection(services)).toBeNull();
+  });
+
+  test('a process that ends at any write leaves the damaged file or the restored state', async () => {
+    const backup = await readBackupBytes(services, sample.bytes);
+    const snapshotDirectories = snapshotEveryWrite(services);
+    await recoverFromBackup(services, backup, createTask());
+
+    const outcomes = new Set();
+    for (const directory of snapshotDirectories) {
+      const fakes = { ...createFakePlatformServices(directory), catalogApi: services.catalogApi };
+      services = { ...createServices(fakes), ...fakes };
+      const cause = await getFailureCause();
+      outcomes.add(cause ?? 'restored');
+      if (cause) expect((await exportDatabaseBytes()).equals(damagedBytes)).toBe(true);
+      else expect(await readCollection(services)).toEqual(sample.collection);
+      await services.closeDatabase();
+    }
+    expect([...outcomes]).toEqual(['corrupt', 'unfinished_restore', 'restored']);
   });
 
   test('the damaged file stays where it is when it cannot be preserved', async () => {
