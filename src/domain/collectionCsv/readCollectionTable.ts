@@ -70,11 +70,18 @@ const COLUMN_ALIASES: ColumnAliases<CollectionField> = {
   ],
 };
 
+/** 5 MB of one-letter lines would be millions of kits, which exhaust the memory. */
+const MAX_FILLED_LINE_COUNT = 300_000;
+const FILLED_LINE = /[^\s,;|"].*/g;
 /** Surrounds a table that was copied from a chat or a Markdown page. */
 const MARKDOWN_FENCE_LINE = /^```\w*$/;
 
 /** Reads a Scalemates export or a spreadsheet's CSV, or throws a `UserFacingError`. */
 export function readCollectionTable(text: string): CollectionTable {
+  if ((text.match(FILLED_LINE)?.length ?? 0) > MAX_FILLED_LINE_COUNT) {
+    const limit = MAX_FILLED_LINE_COUNT.toLocaleString('en');
+    throw new UserFacingError(`A CSV file can have up to ${limit} filled lines.`);
+  }
   const table = findTable(text, COLUMN_ALIASES, 'name');
   const allRows = table ? [table.header, ...table.rows] : readRows(text, detectDelimiter(text));
   const [firstRow, ...rows] = allRows.filter(row => !MARKDOWN_FENCE_LINE.test(getCell(row, 0)));

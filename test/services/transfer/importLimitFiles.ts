@@ -48,6 +48,7 @@ function createOversizedKit(): FakeFile {
 const FILE_FACTORIES = {
   largestCsv: () => createCsv(LIMITS.csvByteCount),
   oversizedCsv: () => createCsv(LIMITS.csvByteCount + 1),
+  tooManyLines: () => createCsvFile('a\n'.repeat(LIMITS.csvByteCount / 2)),
   longestManual: () => createKitWithPages(LIMITS.manualPageCount),
   tooManyPages: () => createKitWithPages(LIMITS.manualPageCount + 1),
   oversizedKit: createOversizedKit,

@@ -27,6 +27,7 @@ describe(`with a heap of ${HEAP_LIMIT_MB} MB`, () => {
 
   test.each<[LimitFileName, string]>([
     ['oversizedCsv', 'up to 5 MB'],
+    ['tooManyLines', 'up to 300,000 filled lines'],
     ['tooManyPages', 'up to 300 pages'],
     ['oversizedKit', 'limit of 500 MB'],
     ['oversizedImage', 'larger than 25 MB'],
