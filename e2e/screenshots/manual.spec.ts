@@ -73,8 +73,7 @@ test('a manual without steps', async ({ page }) => {
   await openManual(page, 'manualWithoutSteps');
   await captureScreen(page, 'manual-pages-only');
   await tapButton(page, 'Make steps');
-  await tapButton(page, 'Save step');
-  await captureScreen(page, 'manual-step-editor-error');
+  await captureScreen(page, 'manual-step-editor-new');
   await dragFingers(page.getByTestId('crop-canvas'), [
     [0.2, 0.2],
     [0.7, 0.6],

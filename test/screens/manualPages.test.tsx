@@ -3,7 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '@/domain/limits';
 
 import { createTestImageBytes } from '../fakes/platform/testImages';
-import { createPhoto, expectHeading, listImagePaths, openManual } from '../support/manual';
+import {
+  createPhoto,
+  expectHeading,
+  expectOverlayText,
+  listImagePaths,
+  openManual,
+} from '../support/manual';
 import { expectAbsent, expectVisible, press } from '../support/renderApp';
 import { failStatements } from '../support/storedState';
 
@@ -77,7 +83,7 @@ describe('adding photos', () => {
 
     await press('Choose from library');
 
-    await expectVisible(`bad.jpg ${problem}.`);
+    await expectOverlayText(`bad.jpg ${problem}.`);
     await press('OK');
     await expectVisible('Page 1 of 1');
   });
@@ -103,7 +109,7 @@ describe('adding photos', () => {
     );
 
     await press('Choose from library');
-    await expectVisible('Photo 1 of 2');
+    await expectOverlayText('Photo 1 of 2');
     await press('Cancel');
     resumeImport();
 
@@ -132,7 +138,7 @@ describe('adding photos', () => {
     await press('Add photos');
     await press('Choose from library');
 
-    await expectVisible('A manual can have up to 300 pages.');
+    await expectOverlayText('A manual can have up to 300 pages.');
   });
 });
 
@@ -182,7 +188,7 @@ describe('deleting a page', () => {
 
   it('names the steps that go with it', async () => {
     await requestDeletion();
-    await expectVisible(/the photo and the 1 step on it/);
+    await expectOverlayText(/the photo and the 1 step on it/);
   });
 
   it('keeps the page when cancelled', async () => {

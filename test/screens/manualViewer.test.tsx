@@ -7,7 +7,14 @@ import {
 } from '@/database/repositories/manualPositionRepository';
 import { updatePartProgress } from '@/database/repositories/progressRepository';
 
-import { expectHeading, layOut, openBuildDetail, openManual, seedManual } from '../support/manual';
+import {
+  expectHeading,
+  expectOverlayText,
+  layOut,
+  openBuildDetail,
+  openManual,
+  seedManual,
+} from '../support/manual';
 import { expectVisible, press } from '../support/renderApp';
 import { failStatements } from '../support/storedState';
 
@@ -173,7 +180,7 @@ describe('contents', () => {
   it('says when no step uses the part', async () => {
     await openManual();
     await lookUpPart('C-1');
-    await expectVisible(/No step uses “C-1”/);
+    await expectOverlayText(/No step uses “C-1”/);
   });
 });
 

@@ -64,6 +64,11 @@ export async function layOut(testId: string) {
   await act(async () => fireEvent(view, 'layout', { nativeEvent: { layout } }));
 }
 
+/** An overlay's fade-in does not run in Jest, so its text never counts as visible. */
+export async function expectOverlayText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
 export function expectHeading(name: string) {
   return screen.findByRole('heading', { name });
 }

@@ -3,14 +3,14 @@ import { FlashList } from '@shopify/flash-list';
 import Crop from 'lucide-react-native/icons/crop';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
 import { ScreenFooter } from '@/components/common/Screen';
 import { SearchPill } from '@/components/common/SearchPill';
+import { ShortcutTile } from '@/components/common/ShortcutTile';
 import { Text } from '@/components/common/Text';
+import { formatCount } from '@/domain/formatText';
 import type { ManualPosition } from '@/domain/manual/position';
 import type { ManualData } from '@/hooks/useManualData';
 import { GUTTER, SPACING } from '@/theme/metrics';
@@ -48,13 +48,12 @@ export function ContentsDrawer({
         data={data}
         position={position}
         actions={
-          <Row isWrapping style={styles.actions}>
+          <Row style={styles.actions}>
             {actions.map(({ label, icon, run }) => (
-              <Button
+              <ShortcutTile
                 key={label}
                 label={label}
                 icon={icon}
-                style={styles.action}
                 onPress={() => {
                   onDismiss();
                   run();
@@ -77,22 +76,28 @@ function ContentsList({
   position,
   actions,
   onMove,
-}: ContentsProps & { actions: ReactNode }): ReactElement {
+}: ContentsProps & { actions: ReactElement }): ReactElement {
   const styles = useStyles();
   const [text, setText] = useState('');
   const searchText = text.trim();
+  const entries = listContents(data, position, searchText);
   return (
     <>
       <FlashList
         key={searchText}
-        data={listContents(data, position, searchText)}
+        data={entries}
         keyExtractor={entry => entry.id}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={searchText === '' ? <View>{actions}</View> : null}
-        ListEmptyComponent={
-          <Text color="textSecondary" style={styles.message}>
-            {`No step uses “${searchText}”. Type a runner and a number, such as B-14.`}
-          </Text>
+        ListHeaderComponent={
+          searchText === '' ? (
+            actions
+          ) : (
+            <Text aria-live="polite" color="textSecondary" style={styles.summary}>
+              {entries.length > 0
+                ? `“${searchText}” is used in ${formatCount(entries.length, 'step')}.`
+                : `No step uses “${searchText}”. Type a runner and a number, such as B-14.`}
+            </Text>
+          )
         }
         renderItem={({ item: { id, destination, ...entry } }) => (
           <ManualRow
@@ -106,7 +111,6 @@ function ContentsList({
         <ScreenFooter>
           <SearchPill
             label="Look up a part"
-            placeholder="Look up a part, like B-14"
             autoCapitalize="characters"
             value={text}
             onChangeText={setText}
@@ -118,9 +122,8 @@ function ContentsList({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  actions: { rowGap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
-  action: { flexGrow: 1 },
-  message: { padding: GUTTER },
+  actions: { marginBottom: SPACING.sm, padding: SPACING.md, backgroundColor: colors.background },
+  summary: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
   row: { paddingLeft: GUTTER - 3, borderLeftWidth: 3, borderLeftColor: colors.surface },
   currentRow: { borderLeftColor: colors.accent, backgroundColor: colors.tintMuted },
 }));

@@ -52,7 +52,7 @@ export function ManualCanvas({ manual, position, onSelectIndex }: ManualCanvasPr
 
 const useStyles = createThemedStyles(colors => ({
   canvas: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.md },
-  steps: { backgroundColor: colors.surface },
+  steps: { backgroundColor: colors.paper },
   pages: { backgroundColor: colors.track },
   counter: { right: SPACING.md - 2, bottom: SPACING.md - 2 },
 }));

@@ -27,6 +27,8 @@ interface ManualOrderListProps<Item> {
   getMenuItems(item: Item): MenuItem[];
   /** A button before the menu button. */
   renderAction?(item: Item): ReactNode;
+  /** Without it, a tap on a row opens the row's menu. */
+  onOpen?(item: Item): void;
   onDelete(item: Item): void;
 }
 
@@ -38,6 +40,7 @@ export function ManualOrderList<Item extends { id: string }>({
   describeItem,
   getMenuItems,
   renderAction,
+  onOpen,
   onDelete,
 }: ManualOrderListProps<Item>): ReactElement {
   const moveInManual = useMoveInManual(kitId);
@@ -85,7 +88,11 @@ export function ManualOrderList<Item extends { id: string }>({
         const openMenu = (): void => showItemMenu(item, index);
         return (
           <Card style={styles.card}>
-            <ManualRow {...content} style={styles.row} onPress={openMenu} />
+            <ManualRow
+              {...content}
+              style={styles.row}
+              onPress={onOpen ? () => onOpen(item) : openMenu}
+            />
             {renderAction?.(item)}
             <IconButton
               label={`${content.title} menu`}

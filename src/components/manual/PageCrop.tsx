@@ -44,7 +44,8 @@ export function PageCrop({
         key={path}
         testID={isThumbnail ? 'page-thumbnail' : 'page-image'}
         source={{ uri: fileStore.getFileUri(path) }}
-        // Android otherwise downsamples a local file, which blurs the zoom.
+        // Android otherwise downsamples a local file, which blurs the zoom. A stored page has at
+        // most 4,096 pixels a side, which is safe to draw whole.
         resizeMethod="none"
         resizeMode="stretch"
         fadeDuration={0}
@@ -90,6 +91,11 @@ function MissingImage({ size, isThumbnail }: { size: Size; isThumbnail?: boolean
 const useStyles = createThemedStyles(colors => ({
   frame: { overflow: 'hidden', backgroundColor: colors.paper },
   image: { position: 'absolute' },
-  missing: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  missing: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    backgroundColor: colors.track,
+  },
   missingTexts: { maxWidth: 300, gap: SPACING.xs, paddingHorizontal: SPACING.base },
 }));

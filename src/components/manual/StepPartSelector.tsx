@@ -10,9 +10,9 @@ import { PartChip } from '@/components/kit/PartChip';
 import type { IndexedSection } from '@/domain/partIndex';
 import { GUTTER, SPACING } from '@/theme/metrics';
 
-const HEIGHT_FRACTION = 0.15;
+const HEIGHT_FRACTION = 0.165;
 /** A chip's width without its label, and the width of one character at the largest text size. */
-const CHIP_BASE_WIDTH = 66;
+const CHIP_BASE_WIDTH = 62;
 const CHARACTER_WIDTH = 12;
 
 interface StepPartSelectorProps {
@@ -55,7 +55,7 @@ export function StepPartSelector({
                 runnerColour={runner.colour}
                 isSelected={isSelected}
                 accessory={
-                  isSelected && <Icon icon={Check} color="accentText" size={16} strokeWidth={3} />
+                  isSelected && <Icon icon={Check} color="accentText" size={14} strokeWidth={3} />
                 }
                 onPress={() => onChange(xor(partIds, [partId]))}
               />

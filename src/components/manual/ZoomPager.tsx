@@ -5,6 +5,7 @@ import { SPACING } from '@/theme/metrics';
 
 /** The current item and its two neighbours. No other full-size image is in memory. */
 const MOUNTED_ITEM_COUNT = 3;
+const ITEM_GAP = SPACING.base;
 const MAX_SCALE = 4;
 const MIN_SWIPE_DISTANCE = 56;
 
@@ -26,7 +27,7 @@ export function ZoomPager<Item>({
   const gallery = useRef<GalleryRefType>(null);
   const galleryIndex = useRef(index);
   const isSwipePending = useRef(false);
-  // Gallery keeps the callbacks of its first render.
+  // Gallery rebuilds its gestures when a callback changes, so the callbacks below are stable.
   const latestOnSwipe = useRef(onSwipe);
   useLayoutEffect(() => {
     latestOnSwipe.current = onSwipe;
@@ -51,11 +52,12 @@ export function ZoomPager<Item>({
   }, []);
 
   // Gallery turns the page only for a flick within 175 ms, or for a drag across half its width.
-  const completeShortSwipe = useCallback(({ translationX }: PanGestureEvent) => {
+  const completeShortSwipe = useCallback(({ translationX, translationY }: PanGestureEvent) => {
     const state = gallery.current?.getState();
     const distance = Math.abs(translationX);
-    if (state?.scale !== 1 || distance < MIN_SWIPE_DISTANCE) return;
-    if (distance > (state.containerSize.width + SPACING.base) / 2) return;
+    if (state?.scale !== 1 || distance < Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY)))
+      return;
+    if (distance > (state.containerSize.width + ITEM_GAP) / 2) return;
     latestOnSwipe.current(galleryIndex.current - Math.sign(translationX));
   }, []);
 
@@ -65,7 +67,7 @@ export function ZoomPager<Item>({
       data={items}
       initialIndex={index}
       windowSize={MOUNTED_ITEM_COUNT}
-      gap={SPACING.base}
+      gap={ITEM_GAP}
       maxScale={MAX_SCALE}
       // "bounce" disables swipes until its animation finishes, and a page turn cancels that.
       scaleMode="clamp"

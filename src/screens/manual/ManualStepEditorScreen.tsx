@@ -10,7 +10,6 @@ import { PrimaryButton } from '@/components/common/PrimaryButton';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen, ScreenFooter } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { FieldError } from '@/components/common/TextField';
 import { NoPagesState } from '@/components/manual/NoPagesState';
 import { StepForm } from '@/components/manual/StepForm';
 import { formatCount } from '@/domain/formatText';
@@ -57,7 +56,6 @@ interface StepEditorProps {
 function StepEditor({ data, stepId, initialDraft }: StepEditorProps): ReactElement {
   const navigation = useNavigation();
   const [draft, setDraft] = useState(initialDraft);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
   const saving = useSaveStep(data.kitId, stepId);
   const { steps } = data.manual;
   const isNew = stepId === undefined;
@@ -71,14 +69,15 @@ function StepEditor({ data, stepId, initialDraft }: StepEditorProps): ReactEleme
 
   function startNextStep(): void {
     setDraft(current => ({ ...current, crop: null, partIds: [] }));
-    setWasSubmitted(false);
     showToast({ message: `Step ${stepNo} saved` });
   }
 
   function saveStep(): void {
     const { page, crop, section, partIds } = draft;
-    setWasSubmitted(true);
-    if (crop === null) return;
+    if (crop === null) {
+      showToast({ tone: 'error', message: 'Drag a rectangle on the page, or choose an area.' });
+      return;
+    }
     const fields = { pageId: page.id, sectionId: section.id, crop, partIds };
     saving.mutate(fields, { onSuccess: isNew ? startNextStep : undefined });
   }
@@ -98,11 +97,6 @@ function StepEditor({ data, stepId, initialDraft }: StepEditorProps): ReactEleme
         draft={draft}
         onChange={changes => setDraft(current => ({ ...current, ...changes }))}
       />
-      {wasSubmitted && draft.crop === null && (
-        <ScreenFooter>
-          <FieldError message="Drag a rectangle on the page, or choose an area." />
-        </ScreenFooter>
-      )}
       <ScreenFooter isRow>
         <Button
           label={isNew ? 'Done' : 'Cancel'}

@@ -53,6 +53,7 @@ function StepList({ kitId, manual }: ManualData): ReactElement {
         getMenuItems={step => [
           { label: 'Edit step', icon: Pencil, onPress: () => openEditor(step.id) },
         ]}
+        onOpen={step => openEditor(step.id)}
         onDelete={step => void deleteStep(step)}
       />
       <ScreenFooter>
