@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import {
-  getButton,
-  getCheckbox,
-  getKitCard,
-  openApp,
-  swipe,
-  tapButton,
-  tapTab,
-} from './support/actions';
-import { chooseKitMenuItem } from './support/collection';
+import { getButton, getCheckbox, openApp, swipe, tapButton, tapTab } from './support/actions';
+import { chooseKitMenuItem, getCollectionCard } from './support/collection';
 import {
   choosePhotos,
   type Colour,
@@ -126,6 +118,6 @@ test('deleting the kit removes every file', async ({ page }) => {
   await chooseKitMenuItem(page, 'Halcyon Mk-II', 'Delete');
   await tapButton(page, 'Delete');
 
-  await expect(getKitCard(page, 'Halcyon Mk-II')).toHaveCount(0);
+  await expect(getCollectionCard(page, 'Halcyon Mk-II')).toHaveCount(0);
   await expect.poll(() => listStoredFiles(page)).toEqual([]);
 });

@@ -2,6 +2,8 @@ import type { Locator } from '@playwright/test';
 
 const MOVE_COUNT = 8;
 const FRAME_MS = 16;
+/** Chromium ignores a tap that follows a fling, so the fingers stop before they lift. */
+const HOLD_MS = 150;
 
 /** Fractions of an element's width and height. */
 type Point = [x: number, y: number];
@@ -24,6 +26,7 @@ export async function dragFingers(locator: Locator, ...paths: Path[]) {
     });
     await page.waitForTimeout(FRAME_MS);
   }
+  await page.waitForTimeout(HOLD_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

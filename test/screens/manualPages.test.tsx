@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { LIMITS } from '@/domain/limits';
 
@@ -10,7 +10,7 @@ import {
   listImagePaths,
   openManual,
 } from '../support/manual';
-import { expectAbsent, expectVisible, press } from '../support/renderApp';
+import { expectVisible, press } from '../support/renderApp';
 import { failStatements } from '../support/storedState';
 
 const EMPTY_TITLE = 'Add photos of your manual pages';
@@ -113,7 +113,7 @@ describe('adding photos', () => {
     await press('Cancel');
     resumeImport();
 
-    await expectAbsent('Adding photos');
+    await waitForElementToBeRemoved(() => screen.queryByText('Adding photos'));
     await waitFor(async () => expect(await listImagePaths(services)).toEqual([]));
     await expectVisible(EMPTY_TITLE);
   });

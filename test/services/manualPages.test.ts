@@ -4,8 +4,8 @@ import {
   getManualPosition,
   saveManualPosition,
 } from '@/database/repositories/manualPositionRepository';
-import { appendStep } from '@/database/repositories/manualStepRepository';
 import { insertManual } from '@/database/repositories/manualRepository';
+import { appendStep } from '@/database/repositories/manualStepRepository';
 import { LIMITS } from '@/domain/limits';
 import { reorderManual } from '@/domain/manual/reorderManual';
 import { rotatePage } from '@/services/photos/manualPages';

@@ -18,6 +18,9 @@ import { SPACING } from '@/theme/metrics';
 
 import { ManualRow, type ManualRowContent } from './ManualRow';
 
+/** The default of 21 screens would mount a hundred thumbnails. */
+const RENDERED_SCREEN_COUNT = 5;
+
 interface ManualOrderListProps<Item> {
   kitId: string;
   collection: keyof Manual;
@@ -81,6 +84,7 @@ export function ManualOrderList<Item extends { id: string }>({
     <ReorderableList
       data={items}
       keyExtractor={item => item.id}
+      windowSize={RENDERED_SCREEN_COUNT}
       contentContainerStyle={LIST_PADDING}
       getItemName={item => describeItem(item).title}
       renderItem={({ item, index, handle }) => {

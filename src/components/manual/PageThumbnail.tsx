@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Crop, ManualPage } from '@/domain/kit';
@@ -16,7 +16,7 @@ interface PageThumbnailProps {
   size?: Size;
 }
 
-export function PageThumbnail({
+export const PageThumbnail = memo(function PageThumbnail({
   size = ROW_THUMBNAIL_SIZE,
   ...props
 }: PageThumbnailProps): ReactElement {
@@ -27,7 +27,7 @@ export function PageThumbnail({
       <View style={styles.outline} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   tile: {

@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { Gallery, type GalleryRefType, type PanGestureEvent } from 'react-native-zoom-toolkit';
 
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { SPACING } from '@/theme/metrics';
 
 /** The current item and its two neighbours. No other full-size image is in memory. */
@@ -27,11 +28,6 @@ export function ZoomPager<Item>({
   const gallery = useRef<GalleryRefType>(null);
   const galleryIndex = useRef(index);
   const isSwipePending = useRef(false);
-  // Gallery rebuilds its gestures when a callback changes, so the callbacks below are stable.
-  const latestOnSwipe = useRef(onSwipe);
-  useLayoutEffect(() => {
-    latestOnSwipe.current = onSwipe;
-  });
 
   useLayoutEffect(() => {
     if (galleryIndex.current === index) return;
@@ -40,26 +36,29 @@ export function ZoomPager<Item>({
     gallery.current?.setIndex(index);
   }, [index]);
 
+  // Gallery rebuilds its gestures when a callback changes, so these three are stable.
   const startSwipe = useCallback(() => {
     isSwipePending.current = true;
   }, []);
 
   // Gallery also reports each `setIndex`, late enough to undo a second tap on Next.
-  const completeSwipe = useCallback((newIndex: number) => {
+  const completeSwipe = useLatestCallback((newIndex: number) => {
     if (!isSwipePending.current) return;
     galleryIndex.current = newIndex;
-    latestOnSwipe.current(newIndex);
-  }, []);
+    onSwipe(newIndex);
+  });
 
   // Gallery turns the page only for a flick within 175 ms, or for a drag across half its width.
-  const completeShortSwipe = useCallback(({ translationX, translationY }: PanGestureEvent) => {
-    const state = gallery.current?.getState();
-    const distance = Math.abs(translationX);
-    if (state?.scale !== 1 || distance < Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY)))
-      return;
-    if (distance > (state.containerSize.width + ITEM_GAP) / 2) return;
-    latestOnSwipe.current(galleryIndex.current - Math.sign(translationX));
-  }, []);
+  const completeShortSwipe = useLatestCallback(
+    ({ translationX, translationY }: PanGestureEvent) => {
+      const state = gallery.current?.getState();
+      const distance = Math.abs(translationX);
+      if (state?.scale !== 1 || distance < Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY)))
+        return;
+      if (distance > (state.containerSize.width + ITEM_GAP) / 2) return;
+      onSwipe(index - Math.sign(translationX));
+    },
+  );
 
   return (
     <Gallery
