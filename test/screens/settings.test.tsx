@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { zipSync } from 'fflate';
 
 import { loadPreferences } from '@/services/preferences';
@@ -16,6 +17,9 @@ import { createTestServices, type TestServices } from '../support/createTestServ
 import { expectAbsent, expectVisible, press, renderApp } from '../support/renderApp';
 import { failStatements, readAllRows } from '../support/storedState';
 
+/** The tab navigator updates its state on a timer after each switch. */
+const TAB_TRANSITION_MS = 50;
+
 let services: TestServices;
 let photoPath: string;
 
@@ -24,11 +28,16 @@ beforeEach(async () => {
   photoPath = (await seedEveryTable(services, 'Halcyon')).imageUri;
 });
 
+/** Unlike `press`, it leaves no gap before the next wait, in which a measurement could finish. */
+function pressSynchronously(name: string, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+}
+
 async function openSettings() {
   await renderApp(services);
-  // `press` would return while the storage is still being measured.
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  pressSynchronously('Settings', 'tab');
   await expectAbsent('…');
+  await act(() => delay(TAB_TRANSITION_MS));
 }
 
 async function pickBackup(content: Uint8Array) {
@@ -80,14 +89,14 @@ describe('storage', () => {
   test('shows an empty cache after clearing it', async () => {
     await openSettings();
     expect(screen.getByTestId('storage-cache')).not.toHaveTextContent('Cache0 B');
-    await press('Clear catalog cache');
+    pressSynchronously('Clear catalog cache');
     await waitFor(() => expect(screen.getByTestId('storage-cache')).toHaveTextContent('Cache0 B'));
   });
 
   test('clearing the cache touches no kit', async () => {
     const expected = await readCollection(services);
     await openSettings();
-    await press('Clear catalog cache');
+    pressSynchronously('Clear catalog cache');
     await expectVisible('0 B');
     expect(await readCollection(services)).toEqual(expected);
   });
@@ -96,7 +105,7 @@ describe('storage', () => {
     failStatements(services, /freelist_count/);
     await openSettings();
     services.databaseFile.onStatement = undefined;
-    await press('Try again');
+    pressSynchronously('Try again');
     await expectVisible('on this phone');
   });
 });
