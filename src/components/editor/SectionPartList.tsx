@@ -44,7 +44,7 @@ export function SectionPartList({
           <SectionTitle title="Parts" detail={formatCount(sumQuantity(parts), 'piece')} />
           {isDoubling && parts.length > 0 && (
             <Button
-              label="Double these too"
+              label="Double all"
               variant="link"
               onPress={() =>
                 editDraftWithUndo('Doubled every part', draft => addParts(draft, sectionId, parts))
