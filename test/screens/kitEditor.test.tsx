@@ -59,6 +59,11 @@ async function addPhoto({ photoPicker }: TestServices) {
   await expectAbsent('Adding photos');
 }
 
+/** A dialog fades in, and so never counts as visible under Jest. */
+async function expectDialogText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
 function expectRowCount({ database }: TestServices, table: string, rowCount: number) {
   return waitFor(async () => expect((await readAllRows(database))[table]).toHaveLength(rowCount));
 }
@@ -92,7 +97,7 @@ describe('saving', () => {
     const { services } = await openStoredKit();
     for (const name of ['Body menu', 'Delete', 'Save']) await press(name);
 
-    await expectVisible(/Saving removes 2 ticked parts/);
+    await expectDialogText(/Saving removes 2 ticked parts/);
     await expectRowCount(services, 'partProgress', 2);
     await press('Remove and save');
 
@@ -132,6 +137,17 @@ describe('the draft', () => {
 
     await expectRowCount(services, 'kitDraft', 0);
     await expectNoDraftFiles(services);
+  });
+
+  test('can be left behind when the storage fails', async () => {
+    const services = await openNewKit();
+    await typeText('Kit name', 'Example Robot');
+    failStatements(services, /^(replace|delete)/);
+
+    await press('Go back');
+    await press('Discard changes');
+
+    await expectAbsent('New kit');
   });
 
   test('loses the files of a removed photo', async () => {
@@ -216,7 +232,7 @@ describe('a typed list', () => {
 
     await press('Add parts');
 
-    await expectVisible('Choose which part B17 means first.');
+    await expectDialogText('Choose which part B17 means first.');
   });
 
   test('asks before it leaves out what it cannot read', async () => {
@@ -225,7 +241,7 @@ describe('a typed list', () => {
 
     await press('Add parts');
 
-    await expectVisible('The list has 1 problem');
+    await expectDialogText('The list has 1 problem');
   });
 
   test('explains a file that is not UTF-8', async () => {
@@ -235,6 +251,6 @@ describe('a typed list', () => {
 
     await press('Choose a CSV file');
 
-    await expectVisible(/isn’t saved as UTF-8/);
+    await expectDialogText(/isn’t saved as UTF-8/);
   });
 });

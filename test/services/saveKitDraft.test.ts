@@ -153,7 +153,11 @@ describe('an edit', () => {
     const edit = await arrangeEdit();
     const targets = [edit.getEntry('Head', 'A-3')];
     for (const flag of ['cut', 'cleaned'] as const) {
-      await updatePartProgress(edit.services.database, edit.buildId, { targets, flag, value: true });
+      await updatePartProgress(edit.services.database, edit.buildId, {
+        targets,
+        flag,
+        value: true,
+      });
     }
     const sectionId = edit.getSectionId('Head');
 
@@ -175,7 +179,10 @@ describe('an edit', () => {
   test('keeps a spare part that no section uses', async () => {
     const { services, kitId, runnerA, draft, save } = await arrangeEdit();
     const spare = { id: 'spare', runnerId: runnerA, number: 50, quantity: 2 };
-    await services.database.insertInto('part').values({ ...spare, kitId }).execute();
+    await services.database
+      .insertInto('part')
+      .values({ ...spare, kitId })
+      .execute();
 
     await save(draft);
 
@@ -195,7 +202,10 @@ describe('an edit', () => {
   test('reports the ticks and steps that it would remove', async () => {
     const { services, draft, getSectionId } = await arrangeEdit(MANUAL);
 
-    const losses = await getEditLosses(services.database, removeSection(draft, getSectionId('Body')));
+    const losses = await getEditLosses(
+      services.database,
+      removeSection(draft, getSectionId('Body')),
+    );
 
     expect(losses).toEqual({ tickedPartCount: 2, manualStepCount: 1, partDefectCount: 0 });
   });

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -40,8 +41,9 @@ export function ColourPicker({ selectedColour, onSelect }: ColourPickerProps): R
               style={[styles.target, isSelected && styles.selected]}
               onPress={() => onSelect(colour)}
             >
-              <View style={[styles.swatch, { backgroundColor: fill }, !colour && styles.noColour]}>
-                {isSelected && <Check color={text} size={18} strokeWidth={3} />}
+              <View style={[styles.swatch, { backgroundColor: fill }]}>
+                {colour === null && <Ban color={text} size={18} />}
+                {colour !== null && isSelected && <Check color={text} size={18} strokeWidth={3} />}
               </View>
             </Touchable>
           );
@@ -63,5 +65,4 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.swatchBorder,
     borderRadius: RADIUS.full,
   },
-  noColour: { borderStyle: 'dashed', borderColor: colors.controlBorder },
 }));

@@ -11,6 +11,11 @@ import { getTotalQuantity } from '@/domain/kitDraft/kitDraft';
 import { useDraft } from '@/stores/useKitDraftStore';
 import { DURATION_MS, SPACING } from '@/theme/metrics';
 
+/** A non-breaking space keeps the count with its noun when the line wraps. */
+function formatTotal(count: number, noun: string): string {
+  return formatCount(count, noun).replace(' ', '\u00A0');
+}
+
 /** The kit as it stands, with the cover that its name and grade give it. */
 export function KitSummary(): ReactElement {
   const name = useDraft(draft => draft.name.trim());
@@ -18,9 +23,9 @@ export function KitSummary(): ReactElement {
   const [coverName] = useDebounce(name, DURATION_MS.slow);
   const totals = useDraft(({ runners, sections }) =>
     joinDetails(
-      formatCount(runners.length, 'runner'),
-      formatCount(sections.length, 'section'),
-      formatCount(getTotalQuantity(sections), 'piece'),
+      formatTotal(runners.length, 'runner'),
+      formatTotal(sections.length, 'section'),
+      formatTotal(getTotalQuantity(sections), 'piece'),
     ),
   );
   return (

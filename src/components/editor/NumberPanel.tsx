@@ -30,7 +30,7 @@ export function NumberPanel({
   isDoubling,
   onToggleDoubling,
   onEditPart,
-}: NumberPanelProps): ReactElement {
+}: NumberPanelProps): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const spareWidth = useWindowDimensions().width - MIN_GRID_WIDTH;
@@ -42,6 +42,7 @@ export function NumberPanel({
     setSelectedRunnerId(runnerId);
     setIsExpanded(true);
   }, []);
+  if (!runner) return null;
 
   return (
     <View
@@ -58,21 +59,19 @@ export function NumberPanel({
       >
         <SheetHandle />
       </Touchable>
-      <RunnerPicker runners={runners} selectedRunnerId={runner?.id} onSelect={selectRunner} />
+      <RunnerPicker runners={runners} selectedRunnerId={runner.id} onSelect={selectRunner} />
       <Row style={styles.titleRow}>
         <Text variant="heading" aria-live="polite" numberOfLines={2} isCompact style={styles.title}>
-          {runner ? `Tap the numbers on runner ${runner.code}` : 'Add a runner to tap its numbers'}
+          {`Tap the numbers on runner ${runner.code}`}
         </Text>
-        {runner && (
-          <Chip
-            role="checkbox"
-            label="Build two"
-            isSelected={isDoubling}
-            onPress={onToggleDoubling}
-          />
-        )}
+        <Chip
+          role="checkbox"
+          label="Build two"
+          isSelected={isDoubling}
+          onPress={onToggleDoubling}
+        />
       </Row>
-      {runner && isExpanded && (
+      {isExpanded && (
         <RunnerNumbers
           section={section}
           runnerId={runner.id}

@@ -12,7 +12,7 @@ const VISIBLE_ROW_COUNT = 2.4;
 
 interface RunnerPickerProps {
   runners: readonly Runner[];
-  selectedRunnerId: string | undefined;
+  selectedRunnerId: string;
   onSelect(runnerId: string): void;
 }
 

@@ -89,7 +89,12 @@ export function useEditorExit(): { save(): void; isSaving: boolean } {
   usePreventRemove(useKitDraftStore(hasUnsavedChanges), ({ data: { action } }) => {
     if (isSaved.current) return navigation.dispatch(action);
     if (isSaveRunning.current) return;
-    void askAboutChanges().then(choice => choice && leaving.mutate({ choice, action }));
+    void askAboutChanges().then(choice => {
+      if (choice === null) return;
+      // A storage failure must not trap a builder who wants nothing kept.
+      const onError = choice === 'discard' ? () => navigation.dispatch(action) : undefined;
+      leaving.mutate({ choice, action }, { onError });
+    });
   });
 
   useEffect(() => hideUndoToast, []);

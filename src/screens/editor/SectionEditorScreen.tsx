@@ -9,6 +9,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
+import { NoRunnersState } from '@/components/editor/NoRunnersState';
+import { RunnerSheet } from '@/components/editor/RunnerSheet';
 import { NumberPanel } from '@/components/editor/NumberPanel';
 import { PartSheet } from '@/components/editor/PartSheet';
 import { SectionNameSheet } from '@/components/editor/SectionNameSheet';
@@ -27,7 +29,7 @@ export function SectionEditorScreen({
   const { name: kitName, runners, sections } = useKitDraftStore(state => state.draft);
   const [doubledSectionId, setDoubledSectionId] = useState<string | null>(null);
   const [editedPartKey, setEditedPartKey] = useState<PartKey | null>(null);
-  const [isAddingSection, setIsAddingSection] = useState(false);
+  const [sheet, setSheet] = useState<'section' | 'runner' | null>(null);
 
   const sectionIndex = sections.findIndex(({ id }) => id === route.params.sectionId);
   const section = sections[sectionIndex];
@@ -46,8 +48,9 @@ export function SectionEditorScreen({
     showToast({ message: `Duplicated as ${getDuplicateName(section.name)}` });
   };
 
+  // As a tab bar does, the number panel extends under the home bar and takes the bottom inset.
   return (
-    <Screen isTab>
+    <Screen isTab={runners.length > 0}>
       <StackHeader
         title={section.name}
         subtitle={joinDetails(`Section ${sectionIndex + 1} of ${sections.length}`, kitName.trim())}
@@ -57,16 +60,20 @@ export function SectionEditorScreen({
           label={nextSection ? 'Next section' : 'Add section'}
           icon={nextSection ? ArrowRight : Plus}
           variant="filled"
-          onPress={() => (nextSection ? openSection(nextSection.id) : setIsAddingSection(true))}
+          onPress={() => (nextSection ? openSection(nextSection.id) : setSheet('section'))}
         />
       </StackHeader>
-      <SectionPartList
-        key={section.id}
-        sectionId={section.id}
-        parts={parts}
-        isDoubling={isDoubling}
-        onEditPart={setEditedPartKey}
-      />
+      {runners.length === 0 ? (
+        <NoRunnersState sectionId={section.id} onAddRunner={() => setSheet('runner')} />
+      ) : (
+        <SectionPartList
+          key={section.id}
+          sectionId={section.id}
+          parts={parts}
+          isDoubling={isDoubling}
+          onEditPart={setEditedPartKey}
+        />
+      )}
       <NumberPanel
         section={section}
         isDoubling={isDoubling}
@@ -80,8 +87,9 @@ export function SectionEditorScreen({
           onDismiss={() => setEditedPartKey(null)}
         />
       )}
-      {isAddingSection && (
-        <SectionNameSheet onAdded={openSection} onDismiss={() => setIsAddingSection(false)} />
+      {sheet === 'runner' && <RunnerSheet onDismiss={() => setSheet(null)} />}
+      {sheet === 'section' && (
+        <SectionNameSheet onAdded={openSection} onDismiss={() => setSheet(null)} />
       )}
     </Screen>
   );
