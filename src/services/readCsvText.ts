@@ -3,6 +3,8 @@ import { TextEncodingError } from '@/platform/FileStore';
 
 import type { Services } from './Services';
 
+/** UTF-16 without a byte order mark is valid UTF-8, with a zero beside each Latin letter. */
+const UTF_16_START = /^.?\0/s;
 const ENCODING_MESSAGE =
   'This file isn’t saved as UTF-8. In Excel, choose Save As and then “CSV UTF-8”. In Numbers or Google Sheets, export it as CSV.';
 
@@ -13,7 +15,6 @@ export async function readCsvText({ fileStore }: Services, path: string): Promis
       ? new UserFacingError(ENCODING_MESSAGE, { cause })
       : cause;
   });
-  // UTF-16 without a byte order mark is valid UTF-8, with a zero after each Latin letter.
-  if (text.includes('\0')) throw new UserFacingError(ENCODING_MESSAGE);
+  if (UTF_16_START.test(text)) throw new UserFacingError(ENCODING_MESSAGE);
   return text;
 }

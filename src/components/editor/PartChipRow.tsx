@@ -1,13 +1,18 @@
 import { chunk } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardRow } from '@/components/common/Card';
 import { PartChip } from '@/components/kit/PartChip';
+import type { PartKey } from '@/domain/kitDraft/kitDraft';
 import type { LabelledPart } from '@/domain/kitDraft/partEdits';
 import { SPACING } from '@/theme/metrics';
 
 const CHIPS_PER_ROW = 60;
+
+interface PartHandler {
+  onPressPart?(partKey: PartKey): void;
+}
 
 export interface PartChunk {
   parts: LabelledPart[];
@@ -29,21 +34,30 @@ export function PartChipRow({
   isFirst,
   isLast,
   onPressPart,
-}: PartChunk & { onPressPart?(part: LabelledPart): void }): ReactElement {
+}: PartChunk & PartHandler): ReactElement {
   return (
     <CardRow isFirst={isFirst} isLast={isLast} style={styles.chips}>
       {parts.map(part => (
-        <PartChip
-          key={part.label}
-          label={part.label}
-          quantity={part.quantity}
-          runnerColour={part.runnerColour}
-          {...(onPressPart && { onPress: () => onPressPart(part) })}
-        />
+        <DraftPartChip key={part.label} {...part} onPressPart={onPressPart} />
       ))}
     </CardRow>
   );
 }
+
+/** Takes only primitives and a stable handler, so that a tap on the grid renders one chip. */
+const DraftPartChip = memo(function DraftPartChip({
+  runnerId,
+  number,
+  onPressPart,
+  ...chip
+}: LabelledPart & PartHandler): ReactElement {
+  return (
+    <PartChip
+      {...chip}
+      {...(onPressPart && { onPress: () => onPressPart({ runnerId, number }) })}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SPACING.md },

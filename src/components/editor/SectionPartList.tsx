@@ -11,6 +11,7 @@ import { LIST_PADDING } from '@/components/common/ScrollContent';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { Text } from '@/components/common/Text';
 import { formatCount } from '@/domain/formatText';
+import type { PartKey } from '@/domain/kitDraft/kitDraft';
 import { addParts, type LabelledPart } from '@/domain/kitDraft/partEdits';
 import { sumQuantity } from '@/domain/partIndex';
 import { editDraftWithUndo } from '@/stores/useKitDraftStore';
@@ -23,7 +24,7 @@ interface SectionPartListProps {
   parts: LabelledPart[];
   /** Offers to double the parts that were entered before "Build two" was turned on. */
   isDoubling: boolean;
-  onEditPart(part: LabelledPart): void;
+  onEditPart(partKey: PartKey): void;
 }
 
 export function SectionPartList({

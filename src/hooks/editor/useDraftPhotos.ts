@@ -1,13 +1,10 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
-
 import type { DraftPage } from '@/domain/kitDraft/kitDraft';
 import { importPagePhotos } from '@/hooks/photoImport';
+import { showPhotoSourceMenu } from '@/hooks/useAddPages';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
 import type { PhotoSource } from '@/platform/PhotoPicker';
 import { deleteDraftPage, storeDraftPages } from '@/services/kitDraft/draftStorage';
 import { getDraft, setDraftFields } from '@/stores/useKitDraftStore';
-import { showMenu } from '@/stores/useOverlayStore';
 
 import { persistDraft } from './useDraftAutosave';
 
@@ -48,13 +45,6 @@ export function useDraftPhotos(): DraftPhotoActions {
 
   return {
     removePage,
-    showSourceMenu: () =>
-      showMenu({
-        title: 'Add manual photos',
-        items: [
-          { label: 'Choose from library', icon: Images, onPress: () => addPhotos('library') },
-          { label: 'Take a photo', icon: Camera, onPress: () => addPhotos('camera') },
-        ],
-      }),
+    showSourceMenu: () => showPhotoSourceMenu('Add manual photos', addPhotos),
   };
 }
