@@ -148,6 +148,7 @@ describe('the draft', () => {
     await press('Discard changes');
 
     await expectAbsent('New kit');
+    await expectVisible(/Couldn't (update|save) your draft/);
   });
 
   test('loses the files of a removed photo', async () => {
