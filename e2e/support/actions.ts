@@ -9,6 +9,12 @@ export async function openApp(page: Page, ...scenarios: string[]) {
   await expect(page.getByRole('tab', { name: 'Hub' })).toBeVisible({ timeout: 30_000 });
 }
 
+/** Stands for a force-quit and a launch. The preview's storage is slower than a phone's. */
+export async function restartApp(page: Page) {
+  await expect(page.locator('html')).toHaveAttribute('data-pending-writes', '0');
+  await page.reload();
+}
+
 /** Searches the topmost sheet or dialog if one is open, because a builder can reach only that. */
 export function getButton(page: Page, name: string | RegExp) {
   const scope = page.locator('body:not(:has([role=dialog]))').or(page.getByRole('dialog').last());
