@@ -8,12 +8,17 @@ import {
   StyleSheet,
 } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from '@/stores/useOverlayStore';
 import { DURATION_MS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+
+const FADE_IN = {
+  animationName: css.keyframes({ from: { opacity: 0 } }),
+  animationDuration: DURATION_MS.fast,
+};
 
 interface ModalLayerProps {
   title: string;
@@ -32,15 +37,12 @@ export function ModalLayer({
 }: ModalLayerProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const opacity = useSharedValue(0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withTiming(1, { duration: DURATION_MS.fast }));
     Keyboard.dismiss();
     addToVisibleModalCount(1);
     return () => addToVisibleModalCount(-1);
-  }, [opacity]);
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -58,7 +60,7 @@ export function ModalLayer({
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[styles.scrim, fadeStyle]}
+        style={[styles.scrim, FADE_IN]}
         onAccessibilityEscape={onDismiss}
       >
         <Pressable

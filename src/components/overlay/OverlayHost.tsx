@@ -104,12 +104,13 @@ function ProgressDialog({
   return (
     <Dialog title={title} message={detail}>
       <PercentBar label={title} percent={Math.floor(completedFraction * 100)} />
-      {onCancel && <Button label="Cancel" onPress={onCancel} />}
+      {onCancel && <Button label="Cancel" style={styles.cancel} onPress={onCancel} />}
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  cancel: { marginTop: SPACING.md },
   menu: { marginHorizontal: -SPACING.md },
 });
