@@ -1,10 +1,19 @@
 import '@shopify/flash-list/jestSetup';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 20270111, numRuns: 100 });
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Query's clean-up timers run for minutes, and must not keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(

@@ -19,7 +19,7 @@ export function createQueryClient(logger: FileLogger): QueryClient {
     }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }
