@@ -122,6 +122,14 @@ test('a double tap zooms in, and another zooms out', async ({ page }) => {
   await expect.poll(() => getCropWidth(page)).toBeCloseTo(fittedWidth, 0);
 });
 
+test('a tap hides the page counter', async ({ page }) => {
+  await openPages(page);
+
+  await getCanvas(page).tap();
+
+  await expect(page.getByText('Page 1 of 4')).toBeHidden();
+});
+
 test('a short, slow swipe turns to the next step', async ({ page }) => {
   await openManual(page, 'manual');
   await expectCropColours(page, [[0.5, 0.5, RED]]);

@@ -125,6 +125,17 @@ describe('opening from a section', () => {
   });
 });
 
+test('opens at the step that Find a part lists', async () => {
+  await openBuildDetail((await seedManual()).services);
+  await press('Find a part');
+  const field = await screen.findByLabelText('Part label');
+  await act(async () => fireEvent.changeText(field, 'A-4'));
+
+  await press(/step 3/i);
+
+  await expectHeading('Step 3 of 3');
+});
+
 describe('changing the mode', () => {
   it("shows the step's page", async () => {
     await openManual();

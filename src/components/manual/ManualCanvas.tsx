@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useReducer } from 'react';
 import { View } from 'react-native';
 
 import type { Crop, ManualPage } from '@/domain/kit';
@@ -18,10 +18,11 @@ interface ManualCanvasProps {
   onSelectIndex(index: number): void;
 }
 
-/** Shows the current page or step, with the page counter. */
+/** Shows the current page or step, with a page counter that a tap hides if it covers a label. */
 export function ManualCanvas({ manual, position, onSelectIndex }: ManualCanvasProps): ReactElement {
   const styles = useStyles();
   const [size, onLayout] = useLayoutSize();
+  const [isCounterVisible, toggleCounter] = useReducer((isVisible: boolean) => !isVisible, true);
   const { mode, page } = position;
   const { index } = getPagination(manual, position);
   const items: { page: ManualPage; crop?: Crop }[] =
@@ -43,9 +44,12 @@ export function ManualCanvas({ manual, position, onSelectIndex }: ManualCanvasPr
             </View>
           )}
           onSwipe={onSelectIndex}
+          onTap={toggleCounter}
         />
       )}
-      <PagePill label={`Page ${page.pageNo} of ${manual.pages.length}`} style={styles.counter} />
+      {isCounterVisible && (
+        <PagePill label={`Page ${page.pageNo} of ${manual.pages.length}`} style={styles.counter} />
+      )}
     </View>
   );
 }

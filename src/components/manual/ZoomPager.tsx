@@ -16,6 +16,7 @@ interface ZoomPagerProps<Item> {
   renderItem(item: Item, index: number): ReactElement;
   /** Can receive an index one past either end. */
   onSwipe(index: number): void;
+  onTap(): void;
 }
 
 /** Pinch and double-tap zoom with page swipes, controlled by `index`. */
@@ -24,6 +25,7 @@ export function ZoomPager<Item>({
   index,
   renderItem,
   onSwipe,
+  onTap,
 }: ZoomPagerProps<Item>): ReactElement {
   const gallery = useRef<GalleryRefType>(null);
   const galleryIndex = useRef(index);
@@ -72,6 +74,7 @@ export function ZoomPager<Item>({
       scaleMode="clamp"
       tapOnEdgeToItem={false}
       renderItem={renderItem}
+      onTap={onTap}
       onPanStart={startSwipe}
       onPanEnd={completeShortSwipe}
       onIndexChange={completeSwipe}
