@@ -17,7 +17,13 @@ import {
 } from './support/collection';
 import { expect, test } from './support/test';
 
-const OPENING_SWIPE = { x: -150 };
+/** Chromium takes a tap this soon after a swipe as the end of a fling, and sends no click. */
+const FLING_MS = 500;
+
+async function swipeOpen(page: Page, kitName: string) {
+  await swipe(getCollectionCard(page, kitName), { x: -150 });
+  await page.waitForTimeout(FLING_MS);
+}
 
 function getSegment(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true });
@@ -36,7 +42,7 @@ async function search(page: Page, text: string) {
 test('check 12: deleting a kit removes it with its build and progress', async ({ page }) => {
   await openSegment(page, 'In progress');
 
-  await swipe(getCollectionCard(page, 'Halcyon Mk-II'), OPENING_SWIPE);
+  await swipeOpen(page, 'Halcyon Mk-II');
   await tapButton(page, 'Delete');
   await expect(page.getByRole('dialog', { name: 'Delete this kit?' })).toBeVisible();
   await tapButton(page, 'Delete');
@@ -50,7 +56,7 @@ test('check 12: deleting a kit removes it with its build and progress', async ({
 test('a swipe starts a backlog kit', async ({ page }) => {
   await openSegment(page, 'Backlog');
 
-  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipeOpen(page, 'Pocket Halcyon');
   await tapButton(page, 'Start build');
 
   await expect(getButton(page, 'Resume Head')).toBeVisible();
@@ -59,7 +65,7 @@ test('a swipe starts a backlog kit', async ({ page }) => {
 test('a swipe outside the backlog offers only Delete', async ({ page }) => {
   await openSegment(page, 'In progress');
 
-  await swipe(getCollectionCard(page, 'Vesper Lancer'), OPENING_SWIPE);
+  await swipeOpen(page, 'Vesper Lancer');
 
   await expect(getButton(page, 'Delete')).toBeVisible();
   await expect(getButton(page, 'Start build')).toHaveCount(0);
@@ -76,7 +82,7 @@ test('a short swipe does not count as a tap', async ({ page }) => {
 
 test('a tap on an open row closes it', async ({ page }) => {
   await openSegment(page, 'Backlog');
-  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipeOpen(page, 'Pocket Halcyon');
   await expect(getButton(page, 'Delete')).toBeVisible();
 
   await page.touchscreen.tap(60, (await getCardTop(page, 'Pocket Halcyon')) + 40);
@@ -88,8 +94,8 @@ test('a tap on an open row closes it', async ({ page }) => {
 test('opening a row closes the row that was open', async ({ page }) => {
   await openSegment(page, 'Backlog');
 
-  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
-  await swipe(getCollectionCard(page, 'Ironwood Sentinel'), OPENING_SWIPE);
+  await swipeOpen(page, 'Pocket Halcyon');
+  await swipeOpen(page, 'Ironwood Sentinel');
 
   await expect(getButton(page, 'Delete')).toHaveCount(1);
   await tapButton(page, 'Delete');
@@ -99,7 +105,7 @@ test('opening a row closes the row that was open', async ({ page }) => {
 test('no row is open after a swipe has deleted a kit', async ({ page }) => {
   await openSegment(page, 'Backlog');
 
-  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipeOpen(page, 'Pocket Halcyon');
   await tapButton(page, 'Delete');
   await tapButton(page, 'Delete');
 
@@ -109,7 +115,7 @@ test('no row is open after a swipe has deleted a kit', async ({ page }) => {
 
 test('an open row is closed when the list reuses it for another kit', async ({ page }) => {
   await openSegment(page, 'Backlog');
-  await swipe(getCollectionCard(page, 'Pocket Halcyon'), OPENING_SWIPE);
+  await swipeOpen(page, 'Pocket Halcyon');
 
   await tapTab(page, 'Completed');
 
