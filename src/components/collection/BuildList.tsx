@@ -11,7 +11,7 @@ import { useBuildActions } from '@/hooks/useBuildActions';
 import { useBuildMenu } from '@/hooks/useBuildMenu';
 
 import { BuildCard } from './BuildCard';
-import { SwipeableRow,type SwipeAction } from './SwipeableRow';
+import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 
 interface BuildListProps {
   builds: readonly BuildSummary[];
