@@ -50,5 +50,5 @@ function describeExtractionFailure(error: unknown, unpackedByteCount: number): s
   const size = prettyBytes(unpackedByteCount);
   return FULL_DISK_PATTERN.test(String(error))
     ? `Your phone is out of storage. Unpacking this file needs ${size}. Free some space and try again.`
-    : `This file couldn’t be unpacked. If your phone has ${size} free, the file is damaged: get it again.`;
+    : `This file couldn’t be unpacked. If your phone has ${size} free, the file is damaged, or holds a path outside its own folder.`;
 }

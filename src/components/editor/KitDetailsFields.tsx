@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
-import { GRADES } from '@/domain/kit';
+import { GradeChips } from '@/components/kit/GradeChips';
 import type { KitDetails } from '@/domain/kitDraft/fieldSchemas';
 import { setDraftFields, useDraft } from '@/stores/useKitDraftStore';
 import { SPACING } from '@/theme/metrics';
@@ -36,17 +36,11 @@ function GradeField(): ReactElement {
   return (
     <View>
       <Text variant="label">Grade</Text>
-      <Row isWrapping role="radiogroup" aria-label="Grade" style={styles.chips}>
-        {GRADES.map(grade => (
-          <Chip
-            key={grade}
-            role="radio"
-            label={grade}
-            isSelected={grade === selectedGrade}
-            onPress={() => setDraftFields({ grade })}
-          />
-        ))}
-      </Row>
+      <GradeChips
+        label="Grade"
+        selectedGrade={selectedGrade}
+        onSelect={grade => setDraftFields({ grade })}
+      />
     </View>
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { HeroButton } from '@/components/common/HeroButton';
 import { HeroSurface } from '@/components/common/HeroSurface';
-import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
 import { GradeBadge } from '@/components/kit/GradeBadge';
 import { RunnerDrawing } from '@/components/kit/RunnerDrawing';
 import { type ActiveBuildSummary, getBuildPercent } from '@/domain/buildSummary';
@@ -17,8 +16,7 @@ import { findResumeSection, getCutQuantity } from '@/domain/progress';
 import { useProgress } from '@/hooks/useBuild';
 import { usePartIndex } from '@/hooks/useKit';
 import { HERO_PALETTE } from '@/theme/coverPalettes';
-import { RADIUS, SPACING } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/ThemeContext';
+import { SPACING } from '@/theme/metrics';
 
 import { SectionTrack } from './SectionTrack';
 
@@ -29,7 +27,6 @@ const LARGE_NAME_MAX_LENGTH = 24;
 
 /** Reading the parts and the progress here also has them loaded when the builder taps Continue. */
 export function ContinueCard({ summary }: { summary: ActiveBuildSummary }): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { buildId, kitId, name, grade, state, currentSectionId, lastActiveAt } = summary;
   const partIndex = usePartIndex(kitId).data;
@@ -84,12 +81,7 @@ export function ContinueCard({ summary }: { summary: ActiveBuildSummary }): Reac
           {`${getBuildPercent(summary, summary.doneSectionCount)}%`}
         </Text>
       </Row>
-      <Touchable aria-label="Continue" style={styles.button} onPress={continueBuild}>
-        <Icon icon={Play} color="heroButtonText" size={18} />
-        <Text variant="heading" color="heroButtonText" isCompact>
-          Continue
-        </Text>
-      </Touchable>
+      <HeroButton label="Continue" icon={Play} onPress={continueBuild} />
     </HeroSurface>
   );
 }
@@ -110,17 +102,8 @@ function SectionPosition({
   return joinDetails(section.name, `${cutQuantity}/${section.totalQuantity} cut`);
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   drawing: { position: 'absolute', top: -SPACING.xxl, right: -SPACING.xl },
   titles: { minHeight: 88, gap: SPACING.xs },
   position: { flex: 1 },
-  button: {
-    minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.onHero,
-  },
-}));
+});

@@ -20,7 +20,7 @@ import type { Grade } from '@/domain/kit';
 import type { CollectionImport } from '@/hooks/useCollectionImport';
 import { SPACING } from '@/theme/metrics';
 
-import { GradeChips } from './GradeChips';
+import { GradeChips } from '@/components/kit/GradeChips';
 import { ImportSection } from './ImportSection';
 
 /** Kits in a rarer scale are few, and are quicker to select in the list. */

@@ -10,7 +10,7 @@ import { formatCount } from '@/domain/formatText';
 import type { Grade } from '@/domain/kit';
 import { SPACING } from '@/theme/metrics';
 
-import { GradeChips } from './GradeChips';
+import { GradeChips } from '@/components/kit/GradeChips';
 
 interface SelectionBarProps {
   kitCount: number;

@@ -16,8 +16,8 @@ import {
 import { findPartTable } from '@/domain/partList/findPartTable';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedDocument } from '@/platform/DocumentPicker';
-import { TextEncodingError } from '@/platform/FileStore';
 import { type LongTask, throwIfCancelled } from '@/services/LongTask';
+import { readCsvText } from '@/services/readCsvText';
 import type { Services } from '@/services/Services';
 import { createTemporaryPath } from '@/services/temporaryDirectory';
 
@@ -31,30 +31,21 @@ export interface CollectionCsv {
 
 /** Enough text to hold the header of a part list. */
 const PART_LIST_SAMPLE_LENGTH = 10_000;
-/** UTF-16 without a byte order mark is valid UTF-8, with a zero beside each Latin letter. */
-const UTF_16_START = /^.?\0/s;
-const ENCODING_MESSAGE =
-  'This file isn’t saved as UTF-8. In Excel, choose Save As and then “CSV UTF-8”. In Numbers or Google Sheets, export it as CSV.';
 
 /** Reads a picked file for the preview, and stores nothing. */
 export async function readCollectionCsv(
-  { database, fileStore }: Services,
+  services: Services,
   { path, fileName }: PickedDocument,
 ): Promise<CollectionCsv> {
-  const text = await fileStore.readText(path).catch(cause => {
-    throw cause instanceof TextEncodingError
-      ? new UserFacingError(ENCODING_MESSAGE, { cause })
-      : cause;
-  });
-  if (UTF_16_START.test(text)) throw new UserFacingError(ENCODING_MESSAGE);
+  const text = await readCsvText(services, path);
   if (findPartTable(text.slice(0, PART_LIST_SAMPLE_LENGTH))?.mapping.runner !== undefined) {
     throw new UserFacingError(
-      'This is the part list of one kit. Copy its text, create a custom kit, and choose “Type or paste a list”.',
+      'This is the part list of one kit. Create a custom kit, and choose the file under “Type or paste a list”.',
     );
   }
   const table = readCollectionTable(text);
   const contentHash = bytesToHex(sha256(utf8ToBytes(text)));
-  const lastImportedAt = await findCsvImportTimestamp(database, contentHash);
+  const lastImportedAt = await findCsvImportTimestamp(services.database, contentHash);
   return { fileName, table, contentHash, lastImportedAt };
 }
 
