@@ -22,12 +22,6 @@ module.exports = {
   roots: ['<rootDir>/test', '<rootDir>/src'],
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-reanimated/jest/resolver.js',
-  moduleNameMapper: {
-    // Metro takes this entry point's source, whose gesture callbacks become worklets. Jest would
-    // take the compiled copy, whose callbacks do not.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -4,6 +4,7 @@ import {
   getKitCard,
   getVisibleText,
   openApp,
+  restartApp,
   tapButton,
   tapTab,
 } from './support/actions';
@@ -45,7 +46,7 @@ test('a kit found through a typo stays visible offline after a restart', async (
   await searchCatalog(page, 'halcyonn');
   await expect(getVisibleText(page, 'Results')).toBeVisible();
   await page.route(SEARCH_URL, route => route.abort('internetdisconnected'));
-  await page.reload();
+  await restartApp(page);
 
   await searchCatalog(page, 'halcyonn');
 

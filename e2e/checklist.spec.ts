@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getCheckbox, getVisibleText, openApp, swipe, tapButton } from './support/actions';
+import { getCheckbox, getVisibleText, openApp, tapButton } from './support/actions';
 import { expect, test } from './support/test';
+import { swipe } from './support/touch';
 
 async function continueBuild(page: Page, ...scenarios: string[]) {
   await openApp(page, ...scenarios);

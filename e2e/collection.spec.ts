@@ -5,7 +5,6 @@ import {
   getKitCard,
   getVisibleText,
   openApp,
-  swipe,
   tapButton,
   tapTab,
 } from './support/actions';
@@ -16,6 +15,7 @@ import {
   openSegment,
 } from './support/collection';
 import { expect, test } from './support/test';
+import { swipe } from './support/touch';
 
 /** Chromium takes a tap this soon after a swipe as the end of a fling, and sends no click. */
 const FLING_MS = 500;

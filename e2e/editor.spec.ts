@@ -6,7 +6,6 @@ import {
   getKitCard,
   getVisibleText,
   openApp,
-  swipe,
   tapButton,
 } from './support/actions';
 import {
@@ -20,6 +19,7 @@ import {
   typeList,
 } from './support/editorActions';
 import { expect, test } from './support/test';
+import { swipe } from './support/touch';
 
 const KIT_NAME = 'Example Robot';
 /** Longer than the editor's write delay and the preview database's export. */

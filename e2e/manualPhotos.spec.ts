@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getCheckbox, openApp, swipe, tapButton, tapTab } from './support/actions';
+import { getButton, getCheckbox, openApp, restartApp, tapButton, tapTab } from './support/actions';
 import { chooseKitMenuItem, getCollectionCard } from './support/collection';
 import {
   choosePhotos,
@@ -14,7 +14,7 @@ import {
   openManualFromHub,
 } from './support/manual';
 import { expect, test } from './support/test';
-import { dragFingers } from './support/touch';
+import { dragFingers, swipe } from './support/touch';
 
 const RED: Colour = [220, 30, 30];
 const GREEN: Colour = [30, 160, 60];
@@ -53,7 +53,7 @@ test('photos become steps that open after a restart', async ({ page }) => {
   await dragOnPage(page, [0.1, 0.4], [0.9, 0.8]);
   await saveStep(page, 2);
 
-  await page.reload();
+  await restartApp(page);
   await openManualFromHub(page);
   await tapTab(page, 'Steps');
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getCheckbox, tapButton, tapTab } from './support/actions';
+import { getCheckbox, restartApp, tapButton, tapTab } from './support/actions';
 import {
   type Colour,
   expectCropColours,
@@ -84,7 +84,7 @@ test('reopens on the last step after a restart', async ({ page }) => {
   await tapButton(page, 'Next');
   await expectCropColours(page, [[0.25, 0.5, MAROON]]);
 
-  await page.reload();
+  await restartApp(page);
   await openManualFromHub(page);
 
   await expectHeading(page, 'Step 2 of 3');
@@ -96,7 +96,7 @@ test('reopens on the last page after a restart', async ({ page }) => {
   await page.getByRole('radio', { name: 'Page 3' }).tap();
   await expectCropColours(page, [[0.25, 0.25, AQUA]]);
 
-  await page.reload();
+  await restartApp(page);
   await openManualFromHub(page);
 
   await expectHeading(page, 'Page 3');

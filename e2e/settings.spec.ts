@@ -5,6 +5,7 @@ import {
   getKitCard,
   getVisibleText,
   openApp,
+  restartApp,
   tapButton,
   tapTab,
 } from './support/actions';
@@ -15,7 +16,7 @@ test('the theme survives a restart', async ({ page }) => {
   await openApp(page);
   await tapTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Dark' }).tap();
-  await page.reload();
+  await restartApp(page);
   await tapTab(page, 'Settings');
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
@@ -63,6 +64,6 @@ test('a corrupt database can be exported, and then replaced by a backup', async 
   await pickBackup(page, backup);
   await tapButton(page, 'Restore');
   await expect(getVisibleText(page, 'Backup restored')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(getKitCard(page, 'Vesper Lancer')).toBeVisible();
 });

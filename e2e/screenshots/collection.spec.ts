@@ -1,6 +1,7 @@
-import { getButton, getKitCard, swipe, tapButton, tapTab } from '../support/actions';
+import { getButton, getKitCard, tapButton, tapTab } from '../support/actions';
 import { chooseCoverPhoto, chooseKitMenuItem, openSegment } from '../support/collection';
 import { expect, test } from '../support/test';
+import { swipe } from '../support/touch';
 import { captureScreen } from './captureScreen';
 
 const CONFETTI_MS = 1_000;

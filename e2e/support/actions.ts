@@ -1,7 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-
-const SWIPE_STEP_COUNT = 10;
-const FRAME_MS = 16;
+import { expect, type Page } from '@playwright/test';
 
 /** Opens the preview as a fresh install, or with the named scenarios from `dev/preview`. */
 export async function openApp(page: Page, ...scenarios: string[]) {
@@ -43,23 +40,4 @@ export function getKitCard(page: Page, kitName: string) {
   return page
     .getByTestId('kit-card')
     .filter({ visible: true, has: page.getByText(kitName, { exact: true }) });
-}
-
-/** Drags one finger from the centre of `locator`, with real touch events. */
-export async function swipe(locator: Locator, { x = 0, y = 0 }: { x?: number; y?: number }) {
-  const page = locator.page();
-  const box = (await locator.boundingBox())!;
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
-    const fraction = step / SWIPE_STEP_COUNT;
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [
-        { x: box.x + box.width / 2 + x * fraction, y: box.y + box.height / 2 + y * fraction },
-      ],
-    });
-    await page.waitForTimeout(FRAME_MS);
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
 }

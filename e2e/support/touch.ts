@@ -31,6 +31,15 @@ export async function dragFingers(locator: Locator, ...paths: Path[]) {
   await session.detach();
 }
 
+/** Drags one finger from the centre of `locator`, by a distance in points. */
+export async function swipe(locator: Locator, { x = 0, y = 0 }: { x?: number; y?: number }) {
+  const { width, height } = (await locator.boundingBox())!;
+  await dragFingers(locator, [
+    [0.5, 0.5],
+    [0.5 + x / width, 0.5 + y / height],
+  ]);
+}
+
 export async function doubleTap(locator: Locator) {
   const box = (await locator.boundingBox())!;
   const tap = () => locator.page().touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);

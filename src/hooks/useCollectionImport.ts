@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { type CollectionSegment, getSegment } from '@/domain/collection/segments';
@@ -15,9 +15,10 @@ import {
 import { formatCount } from '@/domain/formatText';
 import type { Services } from '@/services/Services';
 import { type CollectionCsv, importCollectionKits } from '@/services/transfer/collectionCsv';
-import { requestConfirmation, showToast } from '@/stores/useOverlayStore';
+import { showToast } from '@/stores/useOverlayStore';
 
 import { runLongTask } from './runLongTask';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useLocalMutation } from './useLocalMutation';
 
 export interface CollectionImport {
@@ -64,7 +65,11 @@ export function useCollectionImport(csv: CollectionCsv): CollectionImport {
     failureTitle: "Couldn't import the kits",
   });
   const isSubmitted = isPending || isSuccess;
-  useDiscardConfirmation(grades !== DEFAULT_GRADE_CHOICES && !isSubmitted);
+  useDiscardConfirmation(grades !== DEFAULT_GRADE_CHOICES && !isSubmitted, {
+    title: 'Leave without importing?',
+    message: 'The grades that you set here are not kept.',
+    confirmLabel: 'Leave',
+  });
 
   return {
     csv,
@@ -79,19 +84,4 @@ export function useCollectionImport(csv: CollectionCsv): CollectionImport {
       if (!isSubmitted) mutate();
     },
   };
-}
-
-function useDiscardConfirmation(hasChoices: boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(hasChoices, ({ data }) => {
-    void requestConfirmation({
-      title: 'Leave without importing?',
-      message: 'The grades that you set here are not kept.',
-      confirmLabel: 'Leave',
-      dismissLabel: 'Stay',
-      isDestructive: true,
-    }).then(isConfirmed => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
 }

@@ -3,13 +3,7 @@ import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/rea
 import { LIMITS } from '@/domain/limits';
 
 import { createTestImageBytes } from '../fakes/platform/testImages';
-import {
-  createPhoto,
-  expectHeading,
-  expectOverlayText,
-  listImagePaths,
-  openManual,
-} from '../support/manual';
+import { createPhoto, expectHeading, listImagePaths, openManual } from '../support/manual';
 import { expectVisible, press } from '../support/renderApp';
 import { failStatements } from '../support/storedState';
 
@@ -83,7 +77,7 @@ describe('adding photos', () => {
 
     await press('Choose from library');
 
-    await expectOverlayText(`bad.jpg ${problem}.`);
+    await expectVisible(`bad.jpg ${problem}.`);
     await press('OK');
     await expectVisible('Page 1 of 1');
   });
@@ -109,7 +103,7 @@ describe('adding photos', () => {
     );
 
     await press('Choose from library');
-    await expectOverlayText('Photo 1 of 2');
+    await expectVisible('Photo 1 of 2');
     await press('Cancel');
     resumeImport();
 
@@ -138,7 +132,7 @@ describe('adding photos', () => {
     await press('Add photos');
     await press('Choose from library');
 
-    await expectOverlayText('A manual can have up to 300 pages.');
+    await expectVisible('A manual can have up to 300 pages.');
   });
 });
 
@@ -188,7 +182,7 @@ describe('deleting a page', () => {
 
   it('names the steps that go with it', async () => {
     await requestDeletion();
-    await expectOverlayText(/the photo and the 1 step on it/);
+    await expectVisible(/the photo and the 1 step on it/);
   });
 
   it('keeps the page when cancelled', async () => {

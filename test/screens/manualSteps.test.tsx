@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { expectHeading, expectOverlayText, openManual } from '../support/manual';
+import { expectHeading, openManual } from '../support/manual';
 import { expectVisible, press } from '../support/renderApp';
 import { failStatements } from '../support/storedState';
 
@@ -95,7 +95,7 @@ describe('a new step', () => {
 
     await press('Done');
 
-    await expectOverlayText('Leave without saving this step?');
+    await expectVisible('Leave without saving this step?');
   });
 });
 

@@ -7,14 +7,8 @@ import {
 } from '@/database/repositories/manualPositionRepository';
 import { updatePartProgress } from '@/database/repositories/progressRepository';
 
-import {
-  expectHeading,
-  expectOverlayText,
-  layOut,
-  openBuildDetail,
-  openManual,
-  seedManual,
-} from '../support/manual';
+import { expectHeading, layOut, openManual, seedManual } from '../support/manual';
+import { openBuildDetail } from '../support/openBuild';
 import { expectVisible, press } from '../support/renderApp';
 import { failStatements } from '../support/storedState';
 
@@ -191,7 +185,7 @@ describe('contents', () => {
   it('says when no step uses the part', async () => {
     await openManual();
     await lookUpPart('C-1');
-    await expectOverlayText(/No step uses “C-1”/);
+    await expectVisible(/No step uses “C-1”/);
   });
 });
 

@@ -5,7 +5,8 @@ import { getManual } from '@/database/repositories/manualRepository';
 import { type ManualOutline, seedManualBuild } from '../../dev/sampleData/seedManualBuild';
 import { createTestImageBytes, parseTestImage } from '../fakes/platform/testImages';
 import { createTestServices, type TestServices } from './createTestServices';
-import { expectVisible, press, renderApp } from './renderApp';
+import { openBuildDetail } from './openBuild';
+import { press } from './renderApp';
 
 export function createPhoto(label: string) {
   return { fileName: `${label}.jpg`, content: createTestImageBytes({ label }) };
@@ -43,13 +44,6 @@ export async function listImagePaths({ fileStore }: TestServices) {
   return files.map(file => file.path).sort();
 }
 
-export async function openBuildDetail(services: TestServices) {
-  await renderApp(services);
-  await expectVisible(/Right Leg · /);
-  await press('Continue');
-  await press('Go back');
-}
-
 export async function openManual(outline?: ManualOutline) {
   const seeded = await seedManual(outline);
   await openBuildDetail(seeded.services);
@@ -62,11 +56,6 @@ export async function layOut(testId: string) {
   const view = await screen.findByTestId(testId);
   const layout = { x: 0, y: 0, width: 300, height: 400 };
   await act(async () => fireEvent(view, 'layout', { nativeEvent: { layout } }));
-}
-
-/** An overlay's fade-in does not run in Jest, so its text never counts as visible. */
-export async function expectOverlayText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 export function expectHeading(name: string) {

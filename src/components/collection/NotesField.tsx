@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,8 +6,8 @@ import { Button } from '@/components/common/Button';
 import { TextField, type TextFieldProps } from '@/components/common/TextField';
 import { getNotesError } from '@/domain/collection/notes';
 import { LIMITS } from '@/domain/limits';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSaveKitNotes } from '@/hooks/useKitDetails';
-import { requestConfirmation } from '@/stores/useOverlayStore';
 
 const WRITE_ERROR = "Your latest changes aren't saved yet.";
 
@@ -19,14 +18,15 @@ interface NotesFieldProps extends Pick<TextFieldProps, 'ref'> {
 
 /** Stores every change at once. The screen asks before it closes on text that is not stored. */
 export function NotesField({ kitId, initialNotes, ref }: NotesFieldProps): ReactElement {
-  const navigation = useNavigation();
   const [notes, setNotes] = useState(initialNotes);
   const { mutate: saveNotes, isError: hasWriteFailed } = useSaveKitNotes(kitId);
   const lengthError = getNotesError(notes);
   const error = lengthError ?? (hasWriteFailed ? WRITE_ERROR : undefined);
 
-  usePreventRemove(error !== undefined, ({ data }) => {
-    void confirmDiscard().then(isConfirmed => isConfirmed && navigation.dispatch(data.action));
+  useDiscardConfirmation(error !== undefined, {
+    title: 'Leave without your latest notes?',
+    message: "Your latest changes aren't saved. The notes go back to how they were before.",
+    confirmLabel: 'Discard changes',
   });
 
   function changeNotes(text: string): void {
@@ -52,16 +52,6 @@ export function NotesField({ kitId, initialNotes, ref }: NotesFieldProps): React
       )}
     </>
   );
-}
-
-function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: 'Leave without your latest notes?',
-    message: "Your latest changes aren't saved. The notes go back to how they were before.",
-    confirmLabel: 'Discard changes',
-    dismissLabel: 'Keep editing',
-    isDestructive: true,
-  });
 }
 
 const styles = StyleSheet.create({

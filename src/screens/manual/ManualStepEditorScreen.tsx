@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -14,9 +14,10 @@ import { NoPagesState } from '@/components/manual/NoPagesState';
 import { StepForm } from '@/components/manual/StepForm';
 import { formatCount } from '@/domain/formatText';
 import { createStepDraft, hasUnsavedChanges, type StepDraft } from '@/domain/manual/stepDraft';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { type ManualData, useManualData } from '@/hooks/useManualData';
 import { useSaveStep } from '@/hooks/useStepActions';
-import { requestConfirmation, showToast } from '@/stores/useOverlayStore';
+import { showToast } from '@/stores/useOverlayStore';
 
 /** Edits the step with `stepId`. Without one it adds steps in a row, starting on `pageId`. */
 export function ManualStepEditorScreen({
@@ -62,7 +63,10 @@ function StepEditor({ data, stepId, initialDraft }: StepEditorProps): ReactEleme
   const stepNo = steps.find(step => step.id === stepId)?.stepNo ?? steps.length + 1;
 
   const isFinished = !isNew && saving.isSuccess;
-  useDiscardConfirmation(!isFinished && hasUnsavedChanges(draft, initialDraft));
+  useDiscardConfirmation(!isFinished && hasUnsavedChanges(draft, initialDraft), {
+    title: 'Leave without saving this step?',
+    confirmLabel: 'Discard',
+  });
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
@@ -114,20 +118,6 @@ function StepEditor({ data, stepId, initialDraft }: StepEditorProps): ReactEleme
       </ScreenFooter>
     </>
   );
-}
-
-function useDiscardConfirmation(hasChanges: boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    void requestConfirmation({
-      title: 'Leave without saving this step?',
-      confirmLabel: 'Discard',
-      dismissLabel: 'Keep editing',
-      isDestructive: true,
-    }).then(isConfirmed => {
-      if (isConfirmed) navigation.dispatch(action);
-    });
-  });
 }
 
 function NoSectionsState({ kitId }: { kitId: string }): ReactElement {
