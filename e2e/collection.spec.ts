@@ -17,12 +17,8 @@ import {
 import { expect, test } from './support/test';
 import { swipe } from './support/touch';
 
-/** Chromium takes a tap this soon after a swipe as the end of a fling, and sends no click. */
-const FLING_MS = 500;
-
 async function swipeOpen(page: Page, kitName: string) {
   await swipe(getCollectionCard(page, kitName), { x: -150 });
-  await page.waitForTimeout(FLING_MS);
 }
 
 function getSegment(page: Page, name: string) {
@@ -170,7 +166,7 @@ test('a search without a match leads to the catalog', async ({ page }) => {
 
   await tapButton(page, 'Look in the catalog');
 
-  await expect(getSegment(page, 'Catalog')).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('textbox', { name: 'Search catalog' })).toHaveValue('Nimbus Archer');
 });
 
 test('a search from the middle of 2,000 kits shows its first result', async ({ page }) => {

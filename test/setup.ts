@@ -7,11 +7,15 @@ import fc from 'fast-check';
 fc.configureGlobal({ seed: 20270111, numRuns: 100 });
 configure({ asyncUtilTimeout: 10_000 });
 
+function unreference(timer: unknown) {
+  return (timer as NodeJS.Timeout).unref();
+}
+
 // React Query's clean-up timers run for minutes, and must not keep the process alive.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => unreference(setTimeout(callback, delayMs)),
   clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => unreference(setInterval(callback, delayMs)),
   clearInterval: timer => clearInterval(timer),
 });
 

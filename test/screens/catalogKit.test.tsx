@@ -29,11 +29,6 @@ async function getKitCount({ database }: TestServices) {
   return (await readAllRows(database)).kit?.length;
 }
 
-/** A dialog's fade-in does not run under Jest, so `toBeVisible` cannot apply. */
-async function expectDialogText(text: string) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
-
 describe('adding', () => {
   test('an added kit is marked as owned', async () => {
     await listOneKit();
@@ -63,7 +58,7 @@ describe('adding', () => {
   test('declining "Already in collection" adds nothing', async () => {
     const services = await listCompletedKit();
     await press('Add to backlog');
-    await expectDialogText('Already in collection');
+    await expectVisible('Already in collection');
 
     await press('Cancel');
 
@@ -97,7 +92,7 @@ describe('adding', () => {
     const { catalogApi } = await listOneKit();
     catalogApi.mode = 'unreachable';
     await press('Add to backlog');
-    await expectDialogText(`${OFFLINE_MESSAGE}.`);
+    await expectVisible(`${OFFLINE_MESSAGE}.`);
 
     catalogApi.mode = 'available';
     await press('Retry');
@@ -118,7 +113,7 @@ describe('adding', () => {
 
     await press('Add to backlog');
 
-    await expectDialogText('This kit is incomplete');
+    await expectVisible('This kit is incomplete');
   });
 });
 

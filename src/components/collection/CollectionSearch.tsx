@@ -1,8 +1,7 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -15,6 +14,7 @@ import { type BuildFilter, searchBuilds } from '@/domain/collection/searchBuilds
 import { sortBuilds } from '@/domain/collection/sortBuilds';
 import { formatCount } from '@/domain/formatText';
 import type { Grade } from '@/domain/kit';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 import { BuildList } from './BuildList';
 import { SortBar, type SortProps } from './SortBar';
@@ -34,16 +34,7 @@ export function CollectionSearch({
   const deferredSearchText = useDeferredValue(searchText);
   const deferredGrade = useDeferredValue(grade);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useAndroidBack(onClose, useIsFocused());
 
   return (
     <>
@@ -103,7 +94,7 @@ function NoMatches({ searchText, grade }: BuildFilter): ReactElement {
       <PrimaryButton
         label="Look in the catalog"
         icon={Search}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' })}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Catalog', params: { searchText } })}
       />
       <Button
         label="Add it yourself"

@@ -1,16 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { css } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useOverlayStore } from '@/stores/useOverlayStore';
 import { DURATION_MS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
@@ -44,14 +38,7 @@ export function ModalLayer({
     return () => addToVisibleModalCount(-1);
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useAndroidBack(onDismiss);
 
   const insetStyle = { paddingTop: top + SPACING.base, paddingLeft: left, paddingRight: right };
   return (

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,13 +15,17 @@ import { GradeFilter } from '@/components/kit/GradeFilter';
 import { isSearchTextTooShort, MIN_SEARCH_TEXT_LENGTH } from '@/domain/catalog';
 import { collapseWhitespace } from '@/domain/kitFields';
 import { useCatalogSearch } from '@/hooks/useCatalog';
+import { useOnNavigate } from '@/hooks/useOnNavigate';
 import { usePreference } from '@/hooks/usePreferences';
 import { GUTTER, SPACING } from '@/theme/metrics';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-export function CatalogScreen(): ReactElement {
+export function CatalogScreen({
+  route,
+}: StaticScreenProps<{ searchText: string } | undefined>): ReactElement {
   const [typedText, setTypedText] = useState('');
+  useOnNavigate(route.params, ({ searchText }) => setTypedText(searchText));
   const [text] = useDebounce(collapseWhitespace(typedText), SEARCH_DEBOUNCE_MS);
   const [grade, setGrade] = usePreference('catalogGrade');
   const filter = useMemo(() => ({ text, grade }), [text, grade]);

@@ -14,6 +14,7 @@ import type { CollectionSegment } from '@/domain/collection/segments';
 import type { SortOrder } from '@/domain/collection/sortBuilds';
 import { useAddKitMenu } from '@/hooks/useAddKitMenu';
 import { useCollection } from '@/hooks/useCollection';
+import { useOnNavigate } from '@/hooks/useOnNavigate';
 
 const DEFAULT_SORT_ORDERS: Record<CollectionSegment | 'search', SortOrder> = {
   backlog: 'newest',
@@ -24,23 +25,18 @@ const DEFAULT_SORT_ORDERS: Record<CollectionSegment | 'search', SortOrder> = {
 
 export function CollectionScreen({
   route: { params },
-}: StaticScreenProps<{ segment?: CollectionSegment } | undefined>): ReactElement {
+}: StaticScreenProps<{ segment: CollectionSegment } | undefined>): ReactElement {
   const showAddKitMenu = useAddKitMenu();
   const collectionQuery = useCollection();
-  const [segment, setSegment] = useState(params?.segment ?? 'backlog');
+  const [segment, setSegment] = useState<CollectionSegment>('backlog');
   const [isSearching, setIsSearching] = useState(false);
   const [sortOrders, setSortOrders] = useState(DEFAULT_SORT_ORDERS);
   const closeSearch = useCallback(() => setIsSearching(false), []);
 
-  // Each navigation brings a new `params` object, even when it names the same segment again.
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params !== appliedParams) {
-    setAppliedParams(params);
-    if (params?.segment) {
-      setSegment(params.segment);
-      setIsSearching(false);
-    }
-  }
+  useOnNavigate(params, ({ segment: requestedSegment }) => {
+    setSegment(requestedSegment);
+    setIsSearching(false);
+  });
 
   const listName = isSearching ? 'search' : segment;
   const sortProps = {
