@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@bam.tech',
-  '@noble',
   '@sayem314',
   '@shopify',
   'lucide-react-native',

@@ -139,7 +139,7 @@ test('a section is reordered by its handle', async ({ page }) => {
   await tapButton(page, '+ Head');
   await getButton(page, 'Add manual photos').scrollIntoViewIfNeeded();
 
-  await swipe(getButton(page, 'Reorder section 1'), { y: 90 });
+  await swipe(getButton(page, 'Reorder section 1'), { y: 90, isLongPress: true });
 
   await expect(getButton(page, /^Section 1, Head/)).toBeVisible();
 });

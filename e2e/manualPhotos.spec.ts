@@ -101,7 +101,7 @@ test('fault 2: dragging a page reorders the manual', async ({ page }) => {
   await openManual(page, 'manual');
   await openPageList(page);
 
-  await swipe(getButton(page, 'Reorder Page 1'), { y: 2 * ROW_HEIGHT });
+  await swipe(getButton(page, 'Reorder Page 1'), { y: 2 * ROW_HEIGHT, isLongPress: true });
 
   await expect(getButton(page, 'Page 3, Step 1')).toBeVisible();
   await tapButton(page, 'Go back');

@@ -27,11 +27,6 @@ textarea {
 }
 
 @font-face {
-  font-family: 'Inter-Medium';
-  src: url('../../src/assets/fonts/Inter-Medium.ttf');
-}
-
-@font-face {
   font-family: 'Inter-Regular';
   src: url('../../src/assets/fonts/Inter-Regular.ttf');
 }

@@ -1,7 +1,7 @@
 import { generateSections } from './createKitDefinition';
 import type { BuildOutline } from './seedBuild';
 
-export const ROBOT_SECTIONS = {
+const ROBOT_SECTIONS = {
   Body: 'A-1 A-2 A-4x2 B-1 B-3 C-1 C-2x2 D-1 E-1x2',
   Head: 'A-5 A-6 C-3 D-2',
   'Right Arm': 'A-8 A-9x2 B-4 B-5x2',

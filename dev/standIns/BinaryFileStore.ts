@@ -32,6 +32,11 @@ export abstract class BinaryFileStore implements FileStore {
     }
   }
 
+  async hashFile(path: string): Promise<string> {
+    const digest = await crypto.subtle.digest('SHA-256', await this.readBytes(path));
+    return [...new Uint8Array(digest)].map(byte => byte.toString(16).padStart(2, '0')).join('');
+  }
+
   writeText(path: string, text: string): Promise<void> {
     return this.writeBytes(path, new TextEncoder().encode(text));
   }

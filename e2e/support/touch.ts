@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 
 const MOVE_COUNT = 8;
 const FRAME_MS = 16;
+const LONG_PRESS_MS = 600;
 /** Chromium ignores a tap that follows a fling, so the fingers stop before they lift. */
 const HOLD_MS = 150;
 
@@ -10,7 +11,11 @@ type Point = [x: number, y: number];
 type Path = [start: Point, end: Point];
 
 /** Moves one finger along each path at the same time, with real touch events. */
-export async function dragFingers(locator: Locator, ...paths: Path[]) {
+export function dragFingers(locator: Locator, ...paths: Path[]) {
+  return moveFingers(locator, paths, FRAME_MS);
+}
+
+async function moveFingers(locator: Locator, paths: Path[], pressMs: number) {
   const page = locator.page();
   const box = (await locator.boundingBox())!;
   const session = await page.context().newCDPSession(page);
@@ -24,7 +29,7 @@ export async function dragFingers(locator: Locator, ...paths: Path[]) {
         y: box.y + box.height * (startY + (endY - startY) * fraction),
       })),
     });
-    await page.waitForTimeout(FRAME_MS);
+    await page.waitForTimeout(move === 0 ? pressMs : FRAME_MS);
   }
   await page.waitForTimeout(HOLD_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
@@ -32,12 +37,10 @@ export async function dragFingers(locator: Locator, ...paths: Path[]) {
 }
 
 /** Drags one finger from the centre of `locator`, by a distance in points. */
-export async function swipe(locator: Locator, { x = 0, y = 0 }: { x?: number; y?: number }) {
+export async function swipe(locator: Locator, { x = 0, y = 0, isLongPress = false }) {
   const { width, height } = (await locator.boundingBox())!;
-  await dragFingers(locator, [
-    [0.5, 0.5],
-    [0.5 + x / width, 0.5 + y / height],
-  ]);
+  const end: Point = [0.5 + x / width, 0.5 + y / height];
+  await moveFingers(locator, [[[0.5, 0.5], end]], isLongPress ? LONG_PRESS_MS : FRAME_MS);
 }
 
 export async function doubleTap(locator: Locator) {

@@ -12,6 +12,8 @@ export const CONNECTION_PRAGMAS = [
   'pragma journal_mode = wal',
   'pragma synchronous = full',
   'pragma fullfsync = on',
+  // Before Android 13, SQLite finds no writable directory for the journal of a large statement.
+  'pragma temp_store = memory',
 ];
 
 /**

@@ -50,17 +50,13 @@ const TRANSITIONS: Record<BuildAction, BuildTransition> = {
   },
 };
 
-export function canApplyBuildAction(state: BuildState, action: BuildAction): boolean {
-  return TRANSITIONS[action].sourceStates.includes(state);
-}
-
 /** Returns the fields that `action` changes, or throws if `state` does not allow it. */
 export function getBuildChanges(
   state: BuildState,
   action: BuildAction,
   now: string,
 ): Partial<Build> {
-  if (!canApplyBuildAction(state, action)) {
+  if (!TRANSITIONS[action].sourceStates.includes(state)) {
     throw new Error(`Build action=${action} is not allowed in state=${state}`);
   }
   return TRANSITIONS[action].getChanges(now);

@@ -39,6 +39,8 @@ export interface FileStore {
   listFiles(directory: string): Promise<FileEntry[]>;
   /** Decodes UTF-8, and rejects with `TextEncodingError` for any other encoding. */
   readText(path: string): Promise<string>;
+  /** Returns the SHA-256 digest in lower-case hexadecimal. */
+  hashFile(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   appendText(path: string, text: string): Promise<void>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;

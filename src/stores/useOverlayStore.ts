@@ -48,7 +48,8 @@ interface OverlayState {
   dialog: (DialogRequest & { resolve(value: string | null): void }) | null;
   menu: MenuRequest | null;
   taskProgress: TaskProgress | null;
-  visibleModalCount: number;
+  /** The open sheets and dialogs, with the topmost one last. */
+  modalIds: string[];
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
@@ -56,7 +57,7 @@ export const useOverlayStore = create<OverlayState>(() => ({
   dialog: null,
   menu: null,
   taskProgress: null,
-  visibleModalCount: 0,
+  modalIds: [],
 }));
 
 export function showToast(toast: ToastRequest): void {

@@ -3,7 +3,6 @@ import type { TextStyle } from 'react-native';
 /** Each weight is a family of its own, named as its file is, which resolves on both platforms. */
 export const FONTS = {
   regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
   extraBold: 'Inter-ExtraBold',

@@ -13,6 +13,7 @@ test.each([
   ['foreign_keys', 1],
   ['journal_mode', 'wal'],
   ['synchronous', 2],
+  ['temp_store', 2],
 ])('opens the connection with %s=%s', async (pragma, expectedValue) => {
   const { database } = await createTestServices();
 

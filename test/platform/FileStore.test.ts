@@ -39,6 +39,13 @@ describe.each(IMPLEMENTATIONS)('FileStore: $name', ({ createHarness }) => {
     await expect(fileStore.readText('missing.csv')).rejects.not.toBeInstanceOf(TextEncodingError);
   });
 
+  test('hashes a file with SHA-256', async () => {
+    await fileStore.writeText('kits.csv', 'abc');
+    expect(await fileStore.hashFile('kits.csv')).toBe(
+      'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+    );
+  });
+
   test('keeps a byte order mark', async () => {
     await harness.writeBytes('kits.csv', Buffer.from('\uFEFFname'));
     expect(await fileStore.readText('kits.csv')).toBe('\uFEFFname');

@@ -1,10 +1,12 @@
 import { type ReactElement, type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Pattern, Rect, Stop } from 'react-native-svg';
+import { Circle, Defs, LinearGradient, Pattern, Rect, Stop } from 'react-native-svg';
 
 import { HERO_GRADIENT } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
+
+import { SvgBackground } from './SvgBackground';
 
 const DOT_SPACING = 22;
 
@@ -15,7 +17,7 @@ export function HeroSurface({ children }: { children: ReactNode }): ReactElement
   const patternId = useId();
   return (
     <View style={styles.surface}>
-      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <SvgBackground>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
             <Stop offset={0} stopColor={HERO_GRADIENT[0]} />
@@ -33,7 +35,7 @@ export function HeroSurface({ children }: { children: ReactNode }): ReactElement
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
-      </Svg>
+      </SvgBackground>
       <View style={styles.content}>{children}</View>
     </View>
   );

@@ -43,7 +43,7 @@ export function QueryContent<Data>({
 }
 
 /** The spinner appears after a delay, so that a fast read does not flash it. */
-export function LoadingState(): ReactElement {
+function LoadingState(): ReactElement {
   const { colors } = useTheme();
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {

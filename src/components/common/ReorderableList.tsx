@@ -7,7 +7,7 @@ import DraggableList, {
   useReorderableDrag,
 } from 'react-native-reorderable-list';
 
-import { SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import { DURATION_MS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -86,7 +86,9 @@ function DragHandle({ name, index, itemCount, onMove }: DragHandleProps): ReactE
         const action = actions.find(candidate => candidate.name === nativeEvent.actionName);
         if (action) onMove(index, action.toIndex);
       }}
-      onPressIn={startDrag}
+      // A drag that starts after the finger has lifted never ends, so a tap must not start one.
+      delayLongPress={DURATION_MS.fast}
+      onLongPress={startDrag}
     >
       <Icon icon={GripVertical} color="textSecondary" />
     </Touchable>

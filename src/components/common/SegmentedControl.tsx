@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
             onPress={() => onSelect(value)}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"
                 color={isSelected ? 'text' : 'textSecondary'}

@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { View } from 'react-native';
+import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
 import { type Tone, TONES } from '@/theme/tones';
 
 import { Icon } from './Icon';
+import { SvgBackground } from './SvgBackground';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -34,7 +35,7 @@ export function StatisticTile({
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible style={styles.tile} {...(onPress && { onPress })}>
-      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <SvgBackground>
         <Defs>
           <LinearGradient id={gradientId}>
             <Stop offset={0.3} stopColor={colors.surface} />
@@ -42,7 +43,7 @@ export function StatisticTile({
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" rx={RADIUS.xs} fill={`url(#${gradientId})`} />
-      </Svg>
+      </SvgBackground>
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text variant="title" color={text} isCompact>

@@ -16,7 +16,11 @@ interface StatusChipProps {
 export function StatusChip({ label, tone, style }: StatusChipProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.chip, { backgroundColor: colors[TONES[tone].fill] }, style]}>
+    // Android loses the radius of a flattened view that gains a background later.
+    <View
+      collapsable={false}
+      style={[styles.chip, { backgroundColor: colors[TONES[tone].fill] }, style]}
+    >
       <Text variant="caption" color={TONES[tone].text} numberOfLines={1} isCentered isCompact>
         {label}
       </Text>

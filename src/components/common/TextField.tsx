@@ -64,7 +64,7 @@ export function TextField({
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+function FieldError({ message }: { message: string }): ReactElement {
   const styles = useStyles();
   return (
     <Row role="alert">

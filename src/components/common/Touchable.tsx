@@ -17,6 +17,8 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
   return (
     <Pressable
       role="button"
+      // Makes Android fade the control as a whole instead of each child.
+      needsOffscreenAlphaCompositing
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { without } from 'es-toolkit';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { css } from 'react-native-reanimated';
@@ -32,13 +33,8 @@ export function ModalLayer({
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    addToVisibleModalCount(1);
-    return () => addToVisibleModalCount(-1);
-  }, []);
-
-  useAndroidBack(onDismiss);
+  const isCovered = useModalStack();
+  useAndroidBack(onDismiss, !isCovered);
 
   const insetStyle = { paddingTop: top + SPACING.base, paddingLeft: left, paddingRight: right };
   return (
@@ -47,6 +43,8 @@ export function ModalLayer({
         role="dialog"
         aria-modal
         aria-label={title}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         style={[styles.scrim, FADE_IN]}
         onAccessibilityEscape={onDismiss}
       >
@@ -68,8 +66,16 @@ export function ModalLayer({
   );
 }
 
-function addToVisibleModalCount(difference: number): void {
-  useOverlayStore.setState(state => ({ visibleModalCount: state.visibleModalCount + difference }));
+/** Puts the caller on top of the open modals, and returns whether a later one covers it. */
+function useModalStack(): boolean {
+  const modalId = useId();
+  useEffect(() => {
+    Keyboard.dismiss();
+    useOverlayStore.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
+    return () =>
+      useOverlayStore.setState(({ modalIds }) => ({ modalIds: without(modalIds, modalId) }));
+  }, [modalId]);
+  return useOverlayStore(({ modalIds }) => modalIds.slice(0, -1).includes(modalId));
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -21,7 +21,7 @@ import { Toast } from './Toast';
 
 /** Draws sheets, dialogs and toasts above `children`. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const isCovered = useOverlayStore(state => state.visibleModalCount > 0);
+  const isCovered = useOverlayStore(state => state.modalIds.length > 0);
   return (
     <Portal.Host>
       <View

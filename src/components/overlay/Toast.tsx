@@ -19,7 +19,7 @@ const LONG_DURATION_MS = 6_000;
 /** Sits at the top, clear of the keyboard. Taps pass through everything but its action. */
 export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const { message, tone, action } = toast;
   const isError = tone === 'error';
   const contentColor = isError ? 'onAccent' : 'onInverse';
@@ -33,7 +33,7 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
 
   return (
     <Portal>
-      <View role="alert" style={[styles.toast, isError && styles.error, { top: top + SPACING.xs }]}>
+      <View role="alert" style={[styles.toast, isError && styles.error, { top, left, right }]}>
         <Row style={styles.content}>
           <Icon icon={isError ? CircleAlert : CircleCheck} color={contentColor} />
           <Text variant="label" color={contentColor} isCompact style={styles.message}>
@@ -61,8 +61,8 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   toast: {
     position: 'absolute',
-    left: GUTTER - 2,
-    right: GUTTER - 2,
+    marginTop: SPACING.xs,
+    marginHorizontal: GUTTER - 2,
     minHeight: 52,
     flexDirection: 'row',
     borderRadius: RADIUS.lg,

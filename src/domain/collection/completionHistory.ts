@@ -4,7 +4,7 @@ import { countBy, rangeRight } from 'es-toolkit';
 import type { BuildSummary } from '@/domain/buildSummary';
 import { type Grade, GRADES } from '@/domain/kit';
 
-export const CHART_MONTH_COUNT = 12;
+const CHART_MONTH_COUNT = 12;
 
 export interface MonthTotal {
   month: Date;

@@ -11,6 +11,7 @@ import {
   TextEncodingError,
 } from '@/platform/FileStore';
 
+import { decodeBase64Text, encodeBase64Text } from './base64Text';
 import { downloadToFile } from './downloadToFile';
 import { convertPathToUri, convertUriToPath, encodePath, getParentDirectory } from './fileUris';
 
@@ -53,24 +54,26 @@ export class NativeFileStore implements FileStore {
   }
 
   async readText(path: string): Promise<string> {
-    const streamPath = this.getStreamPath(path);
+    const base64 = await RNFS.readFile(this.getStreamPath(path), 'base64');
     try {
-      return await RNFS.readFile(streamPath, 'utf8');
+      return decodeBase64Text(base64);
     } catch (cause) {
-      // A rejection from native code has a `code`. The UTF-8 decoder runs in JavaScript.
-      const isDecodingError = cause instanceof Error && !('code' in cause);
-      throw isDecodingError ? new TextEncodingError(path, { cause }) : cause;
+      throw new TextEncodingError(path, { cause });
     }
+  }
+
+  async hashFile(path: string): Promise<string> {
+    return RNFS.hash(this.getAbsolutePath(path), 'sha256');
   }
 
   async writeText(path: string, text: string): Promise<void> {
     await this.createParentDirectory(path);
-    await RNFS.writeFile(this.getStreamPath(path), text, 'utf8');
+    await RNFS.writeFile(this.getStreamPath(path), encodeBase64Text(text), 'base64');
   }
 
   async appendText(path: string, text: string): Promise<void> {
     await this.createParentDirectory(path);
-    await RNFS.appendFile(this.getStreamPath(path), text, 'utf8');
+    await RNFS.appendFile(this.getStreamPath(path), encodeBase64Text(text), 'base64');
   }
 
   async copyFile(sourcePath: string, targetPath: string): Promise<void> {

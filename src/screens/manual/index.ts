@@ -11,7 +11,8 @@ const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 export const MANUAL_SCREENS = {
   Manual: createNativeStackScreen({
     screen: ManualScreen,
-    options: { ...EDGE_SWIPE_ONLY, orientation: 'all' },
+    // Unlike 'all', this rotates only while the phone's rotation lock is off.
+    options: { ...EDGE_SWIPE_ONLY, orientation: 'default' },
   }),
   ManualPages: ManualPagesScreen,
   ManualSteps: ManualStepsScreen,

@@ -1,5 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { format } from 'date-fns';
 
 import {
@@ -44,7 +42,7 @@ export async function readCollectionCsv(
     );
   }
   const table = readCollectionTable(text);
-  const contentHash = bytesToHex(sha256(utf8ToBytes(text)));
+  const contentHash = await services.fileStore.hashFile(path);
   const lastImportedAt = await findCsvImportTimestamp(services.database, contentHash);
   return { fileName, table, contentHash, lastImportedAt };
 }

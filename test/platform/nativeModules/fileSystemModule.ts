@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -69,6 +70,8 @@ export const fileSystemModule = {
     }
     return fs.readFileSync(parseStreamPath(path), 'base64');
   },
+  hash: async (path: string, algorithm: string) =>
+    createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
   writeFile: async (path: string, base64: string) =>
     fs.writeFileSync(parseStreamPath(path), base64, 'base64'),
   appendFile: async (path: string, base64: string) =>
