@@ -2,6 +2,7 @@ import csv
 
 import pytest
 from fastapi.testclient import TestClient
+from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
@@ -12,7 +13,14 @@ from sprueline_catalog.imports.importer import import_path
 from sprueline_catalog.imports.writer import open_writer
 from sprueline_catalog.settings import ApiSettings
 
-hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+# Neither a deadline nor the too_slow check applies, since both fail on a busy machine.
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    database=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
 hypothesis_settings.load_profile("seeded")
 
 

@@ -52,6 +52,12 @@ KITS = [
         ("korvsahi mg", "MG Korvashi (Ver. Ro)"),
         ("irno tide", "Iron Tide 100% Clear"),
         ("ヴァンガド", "HG QX-41-2 Vanguard"),
+        ("マーラガー", "Mara’s Jäger Mk-II"),
+        ("vanguard korvashi", "HGSC Korvashi"),
+        ("vanguard korv", "HGSC Korvashi"),
+        ("boxed qx412", "HG QX-41-2 Vanguard"),
+        ("boxed korvasshi", "HGSC Korvashi"),
+        ("doru 2 model kit", "HG Doru II"),
     ],
 )
 def test_query_finds_its_kit_first(import_rows, search_names, query, expected_name):
@@ -59,7 +65,9 @@ def test_query_finds_its_kit_first(import_rows, search_names, query, expected_na
     assert search_names(query)[0] == expected_name
 
 
-@pytest.mark.parametrize("query", ["%%", "__", "v_n%d", "\\", "'; --", "qx415", "unrelated"])
+@pytest.mark.parametrize(
+    "query", ["%%", "__", "v_n%d", "\\", "'; --", "qx415", "unrelated", "xqzv wplk", "xqzv 2"]
+)
 def test_query_without_a_match_finds_nothing(import_rows, search_names, query):
     import_rows(*KITS)
     assert search_names(query) == []
@@ -80,7 +88,27 @@ def test_spelling_is_not_corrected_when_a_kit_matches(import_rows, search_names)
     assert search_names("lancer") == ["Lancer"]
 
 
-def test_length_of_a_stretched_letter_does_not_matter(import_rows, search_names):
+def test_no_word_is_omitted_when_a_kit_has_them_all(import_rows, search_names):
+    import_rows(("Aegis Lancer",), ("Aegis",), ("Lancer",))
+    assert search_names("aegis lancer") == ["Aegis Lancer"]
+
+
+def test_rarer_word_ranks_first_when_no_kit_has_both(import_rows, search_names):
+    import_rows(("Aegis 1",), ("Aegis 2",), ("Heavy Lancer",))
+    assert search_names("aegis lancer") == ["Heavy Lancer", "Aegis 1", "Aegis 2"]
+
+
+def test_generic_word_is_omitted_before_any_other(import_rows, search_names):
+    import_rows(("Aegis 1",), ("Aegis 2",), ("Conversion Kit",))
+    assert search_names("aegis kit") == ["Aegis 1", "Aegis 2"]
+
+
+def test_generic_word_counts_when_a_kit_has_it(import_rows, search_names):
+    import_rows(("Aegis",), ("Aegis Conversion Kit",))
+    assert search_names("aegis kit") == ["Aegis Conversion Kit"]
+
+
+def test_length_of_a_repeated_letter_does_not_matter(import_rows, search_names):
     import_rows(("Zoooooom",))
     assert search_names("zooom") == ["Zoooooom"]
 
@@ -90,13 +118,13 @@ def test_blank_query_lists_kits_by_name(import_rows, search_names):
     assert search_names(" ") == ["Älpha", "beta", "Gamma"]
 
 
-@pytest.mark.parametrize("query", ["", "korvashi", "korvasshi"])
+@pytest.mark.parametrize("query", ["", "korvashi", "korvasshi", "boxed korvashi"])
 def test_grade_filters_results(import_rows, search_names, query):
     import_rows(*KITS)
     assert search_names(query, grade="MG") == ["MG Korvashi (Ver. Ro)"]
 
 
-@pytest.mark.parametrize("query", ["", "ram", "ラム", "rampert"])
+@pytest.mark.parametrize("query", ["", "ram", "ラム", "rampert", "tram heavy", "ram kit"])
 @pytest.mark.parametrize("limit", [1, 2, 5])
 def test_pages_join_to_the_whole_result(import_rows, search_names, query, limit):
     names = ["Tram トラム", "Rampart ラムパート", "Heavy Battering Ram ラム"]
@@ -113,7 +141,9 @@ def test_longest_allowed_names_can_be_stored_and_found(import_rows, search_names
     assert len(search_names(names[0][:5])) == 1
 
 
-@hypothesis_settings(suppress_health_check=[HealthCheck.function_scoped_fixture])
+@hypothesis_settings(
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow]
+)
 @given(query=st.text(st.characters(codec="utf-8", exclude_characters="\0"), max_size=100))
 def test_any_text_is_a_valid_query(client, query):
     assert client.get("/catalog", params={"q": query}).status_code == 200

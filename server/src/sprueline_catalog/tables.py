@@ -45,6 +45,8 @@ kits = Table(
     ),
 )
 
+SUMMARY_COLUMNS = kits.c["catalog_id", "name", "grade", "scale", "section_count"]
+
 # Each kit's response body, validated and compressed once, at import.
 kit_documents = Table(
     "kit_documents",

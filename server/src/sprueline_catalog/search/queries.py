@@ -1,29 +1,33 @@
 """Catalog search.
 
-A kit matches when its names contain every search word. Matches are ranked by tier, and within a
-tier the shortest name is the closest. That order is an index, so PostgreSQL stops early on common
-words and uses the trigram index on rare ones. Spelling is corrected only when nothing matches.
+It tries the words as typed, then with their spelling corrected, then without generic words, then
+with any one word omitted. Each step runs only if the one before it found nothing.
 """
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import replace
 
-from sqlalchemy import ColumnElement, RowMapping, or_, select, true
+from sqlalchemy import RowMapping, select, true
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from sprueline_catalog.schemas import Grade, KitSummary
+from sprueline_catalog.search.matching import Corrections, WordSearch
 from sprueline_catalog.search.spelling import find_corrections
-from sprueline_catalog.search.tiers import Tier, build_fragment, find_closest_tier, has_trigram
 from sprueline_catalog.search.words import split_words
-from sprueline_catalog.tables import kits
+from sprueline_catalog.tables import SUMMARY_COLUMNS, kits
 
-SELECT_SUMMARIES = select(
-    kits.c.catalog_id, kits.c.name, kits.c.grade, kits.c.scale, kits.c.section_count
+SELECT_BY_NAME = select(*SUMMARY_COLUMNS).order_by(kits.c.sort_name, kits.c.catalog_id)
+
+# These describe any kit, yet few names contain them, so they would rank as distinctive words.
+GENERIC_WORDS = frozenset(
+    split_words("bandai gunpla kit kits model plastic バンダイ ガンプラ キット プラモ プラモデル")
 )
-SELECT_BY_NAME = SELECT_SUMMARIES.order_by(kits.c.sort_name, kits.c.catalog_id)
-SELECT_BY_LENGTH = SELECT_SUMMARIES.add_columns(kits.c.search_text).order_by(
-    kits.c.name_length, kits.c.catalog_id
-)
+# Each word that may be omitted costs a search of its own.
+PARTIAL_SEARCH_WORD_COUNT = 10
+# The same for every page of results, so that the pages agree on one order.
+PARTIAL_SEARCH_ROW_COUNT = 100
+# In UTF-8: three Latin letters or one Japanese character. Less, such as "mg", identifies no kit.
+MINIMUM_SUBSET_BYTE_COUNT = 3
 
 
 async def search_kits(
@@ -37,57 +41,41 @@ async def search_kits(
         rows = (await connection.execute(statement)).mappings().all()
     elif words := sorted(set(split_words(text))):
         search = WordSearch(connection, words, grade_filter, row_count=offset + limit)
-        rows = (await search.find_matches() or await search.find_corrected_matches())[offset:]
-    return [KitSummary.model_validate(dict(row)) for row in rows]
+        rows = (await find_matches(search))[offset : offset + limit]
+    return [KitSummary.model_validate(row) for row in rows]
 
 
-@dataclass(frozen=True)
-class WordSearch:
-    """Finds the first `row_count` kits for `words`, in rank order."""
-
-    connection: AsyncConnection
-    words: list[str]
-    grade_filter: ColumnElement[bool]
-    row_count: int
-
-    async def find_matches(self) -> list[RowMapping]:
-        # A lone two-character Japanese word needs a scan, unless closer matches fill the page.
-        if not any(map(has_trigram, self.words)):
-            rows = await self.find_ranked_rows(Tier.PREFIX)
-            if len(rows) == self.row_count:
-                return rows
-        return await self.find_ranked_rows(Tier.SUBSTRING)
-
-    async def find_ranked_rows(self, tier: Tier) -> list[RowMapping]:
-        """Return the best matches at `tier` or closer."""
-        rows = await self.fetch_shortest([match_word(word, tier) for word in self.words])
-        loosest_tier = max(map(self.get_tier, rows), default=Tier.WHOLE_WORD)
-        if len(rows) == self.row_count and loosest_tier is not Tier.WHOLE_WORD:
-            # The limit may have cut off closer matches that have longer names.
-            closer_rows = await self.find_ranked_rows(Tier(loosest_tier - 1))
-            rows = closer_rows + [row for row in rows if self.get_tier(row) is loosest_tier]
-        return sorted(rows, key=self.get_tier)[: self.row_count]
-
-    async def find_corrected_matches(self) -> list[RowMapping]:
-        corrections = {word: await find_corrections(self.connection, word) for word in self.words}
-        if not any(corrections.values()):
-            return []
-        conditions = [
-            or_(
-                match_word(word, Tier.SUBSTRING),
-                *(match_word(known_word, Tier.WHOLE_WORD) for known_word in known_words),
-            )
-            for word, known_words in corrections.items()
-        ]
-        return await self.fetch_shortest(conditions)
-
-    async def fetch_shortest(self, conditions: list[ColumnElement[bool]]) -> list[RowMapping]:
-        statement = SELECT_BY_LENGTH.where(self.grade_filter, *conditions).limit(self.row_count)
-        return list((await self.connection.execute(statement)).mappings())
-
-    def get_tier(self, row: RowMapping) -> Tier:
-        return find_closest_tier(row["search_text"], self.words)
+async def find_matches(search: WordSearch) -> Sequence[RowMapping]:
+    if rows := await search.find_exact_matches():
+        return rows
+    corrections = {word: await find_corrections(search.connection, word) for word in search.words}
+    if rows := await search.find_corrected_matches(corrections):
+        return rows
+    specific_words = [word for word in search.words if word not in GENERIC_WORDS]
+    if specific_words and specific_words != search.words:
+        return await find_matches(replace(search, words=specific_words))
+    return await find_partial_matches(search, corrections)
 
 
-def match_word(word: str, tier: Tier) -> ColumnElement[bool]:
-    return kits.c.search_text.like(f"%{build_fragment(word, tier)}%")
+async def find_partial_matches(search: WordSearch, corrections: Corrections) -> list[RowMapping]:
+    """Return the kits that lack one of the words.
+
+    A subset with fewer matches is more selective, so its matches come first. No kit is repeated:
+    one that matched two subsets would have matched all the words.
+    """
+    results = []
+    for words in list_subsets(search.words):
+        subset_search = replace(search, words=words, row_count=PARTIAL_SEARCH_ROW_COUNT)
+        rows = await subset_search.find_exact_matches()
+        results.append(rows or await subset_search.find_corrected_matches(corrections))
+    return [row for rows in sorted(results, key=len) for row in rows]
+
+
+def list_subsets(words: list[str]) -> list[list[str]]:
+    """Return `words` without each word in turn, where the rest can still identify a kit."""
+    if len(words) > PARTIAL_SEARCH_WORD_COUNT:
+        return []
+    subsets = [[word for word in words if word != omitted_word] for omitted_word in words]
+    return [
+        subset for subset in subsets if len("".join(subset).encode()) >= MINIMUM_SUBSET_BYTE_COUNT
+    ]

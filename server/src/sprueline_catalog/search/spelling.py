@@ -1,12 +1,13 @@
-"""Finds the catalog's words that a misspelled search word may stand for."""
+"""Finds what a search word that matches nothing may stand for."""
 
 from string import ascii_lowercase
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import Select, Text, any_, bindparam, func, select
+from sqlalchemy import Select, Text, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from sprueline_catalog.search.tiers import Tier, build_fragment
 from sprueline_catalog.tables import search_words
 
 MINIMUM_WORD_LENGTH = 4
@@ -14,6 +15,9 @@ LONG_WORD_LENGTH = 7
 MAXIMUM_WORD_LENGTH = 50
 CANDIDATE_COUNT = 30
 CORRECTION_COUNT = 5
+MINIMUM_SPLIT_LENGTH = 2
+# From five characters, one side of every split has a trigram for the index to find.
+SPLIT_WORD_LENGTHS = range(5, 17)
 
 
 def is_correctable(word: str) -> bool:
@@ -22,6 +26,20 @@ def is_correctable(word: str) -> bool:
 
 
 async def find_corrections(connection: AsyncConnection, word: str) -> list[str]:
+    """Return the LIKE fragments that may match in place of `word`."""
+    known_words = await find_similar_words(connection, word)
+    return [build_fragment(known, Tier.WHOLE_WORD) for known in known_words] + list_splits(word)
+
+
+def list_splits(word: str) -> list[str]:
+    """Japanese has no spaces, so `word` may be two words that a name has other text between."""
+    if word.isascii() or len(word) not in SPLIT_WORD_LENGTHS:
+        return []
+    indexes = range(MINIMUM_SPLIT_LENGTH, len(word) - MINIMUM_SPLIT_LENGTH + 1)
+    return [f"{word[:index]}%{word[index:]}" for index in indexes]
+
+
+async def find_similar_words(connection: AsyncConnection, word: str) -> list[str]:
     """Return the known words closest to an unknown `word`: one edit away, or two if it is long."""
     if not is_correctable(word):
         return []
@@ -39,7 +57,9 @@ def select_candidates(word: str) -> Select[str]:
     known_word = search_words.c.word
     if word.isascii() and len(word) < LONG_WORD_LENGTH:
         # One typo can change most trigrams of a short word: "zkau" and "zaku" share one.
-        is_candidate = known_word == any_(bindparam("edits", list_edits(word), ARRAY(Text)))
+        # Given the array itself, the planner would scan the table instead of using its index.
+        edits = select(func.unnest(literal(list_edits(word), ARRAY(Text))))
+        is_candidate = known_word == any_(func.array(edits.scalar_subquery()))
     else:
         is_candidate = known_word.bool_op("%")(word)
     return (

@@ -1,6 +1,10 @@
 """How closely search words match a kit's search text."""
 
+from collections import defaultdict
+from collections.abc import Iterable
 from enum import IntEnum
+
+from sqlalchemy import RowMapping
 
 TRIGRAM_LENGTH = 3
 
@@ -23,11 +27,17 @@ def build_fragment(word: str, tier: Tier) -> str:
     return word
 
 
-def find_closest_tier(search_text: str, words: list[str]) -> Tier:
-    for tier in (Tier.WHOLE_WORD, Tier.PREFIX):
-        if all(build_fragment(word, tier) in search_text for word in words):
-            return tier
-    return Tier.SUBSTRING
+def group_by_tier(rows: Iterable[RowMapping], words: list[str]) -> dict[Tier, list[RowMapping]]:
+    """Group the rows that match `words` by their closest tier, keeping their order."""
+    fragments_by_tier = {tier: [build_fragment(word, tier) for word in words] for tier in Tier}
+    rows_by_tier = defaultdict(list)
+    for row in rows:
+        search_text = row["search_text"]
+        for tier, fragments in fragments_by_tier.items():
+            if all(fragment in search_text for fragment in fragments):
+                rows_by_tier[tier].append(row)
+                break
+    return rows_by_tier
 
 
 def has_trigram(word: str) -> bool:

@@ -35,7 +35,7 @@ AMBIGUOUS_ROMAN_NUMERALS = {"i": "1", "v": "5", "vi": "6", "x": "10"}
 SCALE_NUMERATOR = re.compile(r"\b1[/:](?=\d)")
 # The position before the numeral of "mkii" or "zakuiii", but not inside "viii".
 ATTACHED_NUMERAL = re.compile(r"(?<=[a-z][a-hj-uw-z])(?=iii?\b)")
-# Nobody counts the letters of a stretched name such as "Zooooom". "III" is left alone.
+# Three or more of one letter, as in "Zooooom", are reduced to two. "III" is excluded.
 REPEATED_LETTER = re.compile(r"([a-hj-z])\1{2,}")
 # Japanese has no spaces, so a change between ASCII and another script also ends a word.
 WORD = re.compile(r"[a-z0-9]+|[^\W_a-z0-9]+")
