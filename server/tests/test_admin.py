@@ -3,6 +3,7 @@
 import os
 import secrets
 import signal
+import socket
 import subprocess
 import sys
 import time
@@ -11,6 +12,7 @@ from io import BytesIO
 
 import pytest
 from fastapi.testclient import TestClient
+from pydantic import RedisDsn
 from redis import Redis
 from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
@@ -25,6 +27,7 @@ from tests.outage import refuse_connections
 
 TOKEN = secrets.token_hex()
 TIMEOUT_SECONDS = 90
+UNKNOWN_JOB_URL = "/imports/00000000-0000-0000-0000-000000000000"
 KIT_LIST = b"name,grade\nAegis,HG\n,MG\n"
 
 
@@ -45,14 +48,21 @@ def admin_settings(settings, tmp_path):
 
 @pytest.fixture
 def admin_client(admin_settings):
-    return TestClient(
-        create_admin_app(admin_settings), headers={"Authorization": f"Bearer {TOKEN}"}
-    )
+    return create_admin_client(admin_settings)
+
+
+@pytest.fixture
+def client_without_redis(admin_settings):
+    # A socket that is bound but not listening refuses connections, and keeps its port reserved.
+    with socket.socket() as closed_socket:
+        closed_socket.bind(("127.0.0.1", 0))
+        redis_url = RedisDsn(f"redis://127.0.0.1:{closed_socket.getsockname()[1]}")
+        yield create_admin_client(admin_settings.model_copy(update={"redis_url": redis_url}))
 
 
 @pytest.fixture
 def start_worker(admin_settings):
-    def start(**overrides):
+    def start_process(**overrides):
         values = admin_settings.model_dump(mode="json", exclude={"admin_token"}) | overrides
         environment = os.environ | {name.upper(): str(value) for name, value in values.items()}
         command = [sys.executable, "-m", "sprueline_catalog", "worker"]
@@ -61,7 +71,11 @@ def start_worker(admin_settings):
         return worker
 
     with ExitStack() as cleanup:
-        yield start
+        yield start_process
+
+
+def create_admin_client(settings):
+    return TestClient(create_admin_app(settings), headers={"Authorization": f"Bearer {TOKEN}"})
 
 
 def kill_worker(worker):
@@ -114,7 +128,20 @@ def test_upload_is_queued(admin_client):
 
 
 def test_unknown_job_gets_404(admin_client):
-    assert admin_client.get("/imports/00000000-0000-0000-0000-000000000000").status_code == 404
+    assert admin_client.get(UNKNOWN_JOB_URL).status_code == 404
+
+
+def test_upload_gets_503_while_redis_is_down(client_without_redis):
+    assert upload_file(client_without_redis).status_code == 503
+
+
+def test_upload_is_not_stored_while_redis_is_down(client_without_redis, admin_settings):
+    upload_file(client_without_redis)
+    assert list(admin_settings.upload_directory.glob("*")) == []
+
+
+def test_job_status_gets_503_while_redis_is_down(client_without_redis):
+    assert client_without_redis.get(UNKNOWN_JOB_URL).status_code == 503
 
 
 def test_other_file_type_gets_415(admin_client):
@@ -159,7 +186,7 @@ def test_completed_job_deletes_its_upload(admin_settings):
     assert list(admin_settings.upload_directory.iterdir()) == []
 
 
-def test_job_survives_a_database_outage(admin_settings):
+def test_job_runs_again_after_a_database_outage(admin_settings):
     jobs = JobStore(admin_settings)
     job = jobs.create_job("kits.csv", BytesIO(KIT_LIST))
     with refuse_connections(admin_settings), pytest.raises(OperationalError):

@@ -9,7 +9,7 @@ from tests.outage import refuse_connections
 
 @pytest.fixture
 def run_cli(settings):
-    def invoke(*arguments, **overrides):
+    def invoke_command(*arguments, **overrides):
         environment = {
             "DATABASE_URL": settings.database_url,
             "IMAGE_DIRECTORY": str(settings.image_directory),
@@ -17,7 +17,7 @@ def run_cli(settings):
         }
         return CliRunner(env=environment).invoke(main, [str(argument) for argument in arguments])
 
-    return invoke
+    return invoke_command
 
 
 def test_migrate_can_run_again(run_cli):
@@ -66,7 +66,7 @@ def test_url_of_another_database_system_is_refused(run_cli):
     assert "DATABASE_URL is invalid" in run_cli("migrate", DATABASE_URL="mysql://host/kits").stderr
 
 
-def test_database_outage_is_explained(run_cli, settings):
+def test_database_outage_is_reported(run_cli, settings):
     with refuse_connections(settings):
         assert "The database at DATABASE_URL failed" in run_cli("migrate").stderr
 

@@ -47,7 +47,7 @@ def load_settings(settings_class: type[Settings]) -> Settings:
 
 
 @contextmanager
-def explain_failures() -> Iterator[None]:
+def convert_errors() -> Iterator[None]:
     try:
         yield
     except DBAPIError as error:
@@ -80,7 +80,7 @@ def run_migrate() -> None:
     from sprueline_catalog.migration import migrate_database
 
     engine = create_write_engine(load_settings(DatabaseSettings))
-    with explain_failures(), engine.begin() as connection:
+    with convert_errors(), engine.begin() as connection:
         migrate_database(connection)
 
 
@@ -93,7 +93,7 @@ def run_import(path: Path) -> None:
     """
     settings = load_settings(CatalogSettings)
     with (
-        explain_failures(),
+        convert_errors(),
         open_writer(settings) as writer,
         tqdm(desc="Importing", unit=" kits", leave=False, disable=None) as progress_bar,
     ):
@@ -112,7 +112,7 @@ def run_import(path: Path) -> None:
 @click.argument("catalog_id")
 def run_remove(catalog_id: str) -> None:
     """Remove a kit, and the images that no other kit uses."""
-    with explain_failures(), open_writer(load_settings(CatalogSettings)) as writer:
+    with convert_errors(), open_writer(load_settings(CatalogSettings)) as writer:
         if not writer.remove_kit(catalog_id):
             raise click.ClickException(f"No kit has catalogId {catalog_id!r}.")
     click.echo(f"Removed {catalog_id}")
