@@ -5,7 +5,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from sprueline_catalog.imports.identity import KitIdentity, parse_grade, parse_scale
-from sprueline_catalog.imports.runner_codes import assign_short_codes
+from sprueline_catalog.imports.runner_codes import assign_short_codes, normalize_code
 
 
 @pytest.mark.parametrize(
@@ -14,6 +14,7 @@ from sprueline_catalog.imports.runner_codes import assign_short_codes
         ("High Grade", "HG"),
         ("hg", "HG"),
         ("HGUC", "HG"),
+        ("1/144 HG", "HG"),
         ("ＲＧ", "RG"),
         ("master-grade", "MG"),
         ("Perfect Grade Unleashed", "PG"),
@@ -34,6 +35,8 @@ def test_grade_spellings(spelling, expected_grade):
         (" 1 / 60 ", "1/60"),
         ("Non", None),
         ("NONE", None),
+        ("N/A", None),
+        ("-", None),
         ("Non-scale (SD)", None),
         ("", None),
     ],
@@ -58,6 +61,11 @@ def test_grade_is_not_guessed_from_scale():
 )
 def test_runner_codes_are_shortened(codes, expected_codes):
     assert assign_short_codes(codes) == expected_codes
+
+
+@pytest.mark.parametrize("spelling", ["pc-002", "ＰＣ－００２", "PC–002"])
+def test_runner_code_spellings(spelling):
+    assert normalize_code(spelling) == "PC-002"
 
 
 @given(st.lists(st.from_regex(r"[AB1][AB1 -]{0,6}", fullmatch=True), unique=True, max_size=60))

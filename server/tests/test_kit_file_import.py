@@ -100,6 +100,8 @@ def test_steps_are_served_in_step_number_order(run_import, client, tmp_path):
         ({"runners": [{"id": "r1", "code": "A"}, {"id": "r2", "code": "a "}]}, "runners[1]: code"),
         ({"runners": [{"id": f"r{n}", "code": f"A{n}"} for n in range(61)]}, "at most 60"),
         ({"parts": [{"id": "p1", "runnerId": "r1", "number": 100}]}, "parts[0].number: "),
+        ({"runners": [{"id": "r1", "code": "–"}]}, "runners[0].code: "),
+        ({"pages": [{"id": "g1", "pageNo": 0, "imageUri": "1.png"}]}, "pages[0].pageNo: "),
         ({"parts": [{"id": "p1", "runnerId": "r9", "number": 1}]}, "runnerId 'r9' does not exist"),
         (
             {"parts": [{"id": f"p{n}", "runnerId": "r1", "number": 1} for n in (1, 2)]},

@@ -10,7 +10,7 @@ def check_byte_count(subject: str, byte_count: int, maximum_byte_count: int) -> 
 
 
 def read_text_file(path: Path, maximum_byte_count: int) -> str:
-    check_byte_count("text file", path.stat().st_size, maximum_byte_count)
+    check_byte_count(path.name, path.stat().st_size, maximum_byte_count)
     try:
         return path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError as error:

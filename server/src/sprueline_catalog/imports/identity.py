@@ -10,7 +10,7 @@ from pydantic import AfterValidator, BeforeValidator, Field
 
 from sprueline_catalog import limits
 from sprueline_catalog.schemas import Grade, Record, Scale
-from sprueline_catalog.search.words import build_sort_name, join_words
+from sprueline_catalog.search.words import build_sort_name
 
 GRADE_SPELLINGS = {
     Grade.HG: ("hg", "high grade"),
@@ -19,8 +19,10 @@ GRADE_SPELLINGS = {
     Grade.PG: ("pg", "perfect grade"),
     Grade.SD: ("sd", "super deformed"),
 }
-SCALE_RATIO = re.compile(r"(\d+)\s*[/:]\s*(\d+)")
-NO_SCALE = re.compile(r"(non|none|no ?scale|non ?scale)\b", re.IGNORECASE)
+# Whitespace, separators, and a scale such as the one in "1/144 HG".
+GRADE_IGNORED_CHARACTER = re.compile(r"[\s\d/:._-]")
+SCALE_RATIO = re.compile(r"(\d+)\s*[/:⁄]\s*(\d+)")
+NO_SCALE = re.compile(r"-*$|(no|non|none|nonscale|n/a)\b", re.IGNORECASE)
 STRAIGHT_QUOTES = str.maketrans("‘’“”", "''\"\"")
 CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 SLUG_LENGTH = 60
@@ -29,7 +31,7 @@ DIGEST_LENGTH = 10
 
 def parse_grade(value: object) -> Grade:
     """Match by prefix, which covers product lines such as HGUC and MGEX."""
-    text = join_words(str(value))
+    text = GRADE_IGNORED_CHARACTER.sub("", unicodedata.normalize("NFKC", str(value)).lower())
     for grade, spellings in GRADE_SPELLINGS.items():
         if any(text.startswith(spelling.replace(" ", "")) for spelling in spellings):
             return grade
@@ -40,13 +42,13 @@ def parse_scale(value: object) -> object:
     if not isinstance(value, str):
         return value
     scale = unicodedata.normalize("NFKC", value).strip()
-    if not scale or NO_SCALE.match(scale):
+    if NO_SCALE.match(scale):
         return None
     return SCALE_RATIO.sub(r"\1/\2", scale)
 
 
 def clean_text(text: str) -> str:
-    """Collapse whitespace, and refuse the control characters that PostgreSQL or a phone would."""
+    """Collapse whitespace, and refuse control characters: PostgreSQL cannot store NUL."""
     cleaned = unicodedata.normalize("NFC", " ".join(text.split()))
     if CONTROL_CHARACTER.search(cleaned) or (text and not cleaned):
         raise ValueError("Text should not contain control characters")

@@ -2,11 +2,12 @@
 
 from typing import Annotated
 
-from pydantic import BeforeValidator, Field, StringConstraints, ValidationError
+from pydantic import AfterValidator, BeforeValidator, Field, ValidationError
 
 from sprueline_catalog import limits
 from sprueline_catalog.imports.errors import InvalidInputError, describe_validation_error
 from sprueline_catalog.imports.identity import KitIdentity
+from sprueline_catalog.imports.runner_codes import normalize_code
 from sprueline_catalog.schemas import (
     CatalogId,
     Colour,
@@ -27,6 +28,16 @@ def replace_blank_with_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
+def parse_runner_code(text: str) -> str:
+    code = normalize_code(text)
+    # Normalization can lengthen a code: "ß" becomes "SS".
+    if not code.strip(" -") or len(code) > limits.PRINTED_CODE_LENGTH:
+        raise ValueError(
+            f"Code should have 1 to {limits.PRINTED_CODE_LENGTH} characters, not only hyphens"
+        )
+    return code
+
+
 BlankAsNone = BeforeValidator(replace_blank_with_none)
 
 
@@ -36,7 +47,7 @@ class VersionedJson(Record):
 
 class SourceRunner(Record):
     id: RecordId
-    code: Annotated[PrintedCode, StringConstraints(to_upper=True, pattern=r"[^\s-]")]
+    code: Annotated[PrintedCode, AfterValidator(parse_runner_code)]
     printed_code: Annotated[PrintedCode | None, BlankAsNone] = None
     colour: Annotated[Colour | None, BlankAsNone] = None
 

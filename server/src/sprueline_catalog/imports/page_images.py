@@ -1,4 +1,4 @@
-"""Verifies page images and encodes them again, which leaves their metadata behind."""
+"""Verifies page images and encodes them again, which strips their metadata."""
 
 from pathlib import Path
 from tempfile import TemporaryFile

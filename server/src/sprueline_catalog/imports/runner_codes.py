@@ -1,22 +1,30 @@
 """Shortens the codes printed on runners to the four characters that a part label shows."""
 
 import re
+import unicodedata
 from collections import Counter
 from itertools import count
 
 from sprueline_catalog.limits import RUNNER_CODE_LENGTH
+
+DASH = re.compile(r"[‐-―−]")
+
+
+def normalize_code(code: str) -> str:
+    """Remove differences of case, character width, dashes and whitespace."""
+    return " ".join(DASH.sub("-", unicodedata.normalize("NFKC", code)).upper().split())
 
 
 def shorten_code(printed_code: str) -> str:
     code = re.sub(r"[\s-]", "", printed_code)
     if len(code) <= RUNNER_CODE_LENGTH:
         return code
-    leading_letters = re.match(r"[^\W\d_]+", printed_code)
+    leading_letters = re.match(r"[A-Z]+", printed_code)
     return (leading_letters[0] if leading_letters else code)[:RUNNER_CODE_LENGTH]
 
 
 def assign_short_codes(codes: list[str]) -> list[str]:
-    """Return a unique short code for each of the distinct, upper-case `codes`.
+    """Return a unique short code for each of the distinct, normalized `codes`.
 
     A code that is already short stays as it is. Others that would collide are numbered.
     """

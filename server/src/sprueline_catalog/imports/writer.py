@@ -1,4 +1,4 @@
-"""Decides what a new kit replaces, and keeps the database and the image store in step."""
+"""Decides what a new kit replaces, and keeps the image store consistent with the database."""
 
 from collections import defaultdict
 from collections.abc import Collection, Iterator, Mapping
