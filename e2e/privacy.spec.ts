@@ -1,13 +1,7 @@
 import { E2E_API_URL, E2E_PREVIEW_URL } from '../dev/scripts/e2eSettings';
-import {
-  getButton,
-  getKitCard,
-  getVisibleText,
-  openApp,
-  tapButton,
-  tapTab,
-} from './support/actions';
+import { getButton, getVisibleText, openApp, tapButton, tapTab } from './support/actions';
 import { addCatalogKit } from './support/catalog';
+import { getCollectionCard } from './support/collection';
 import { expect, test } from './support/test';
 
 const KIT_NAME = 'Pocket Halcyon';
@@ -32,7 +26,7 @@ test('a full build contacts only the catalog, and only while it is used', async 
   await tapTab(page, 'Collection');
   const catalogRequests = requests.splice(0);
 
-  await getKitCard(page, KIT_NAME).tap();
+  await getCollectionCard(page, KIT_NAME).tap();
   await tapButton(page, 'Start build');
   await tapButton(page, 'Manual');
   await expect(page.getByRole('tab', { name: 'Steps' })).toBeVisible();

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { DOUBLE_TAP_MS } from '../../src/theme/metrics';
+
 /** Opens the preview as a fresh install, or with the named scenarios from `dev/preview`. */
 export async function openApp(page: Page, ...scenarios: string[]) {
   await page.goto(scenarios.length > 0 ? `/?scenario=${scenarios.join(',')}` : '/');
@@ -18,8 +20,10 @@ export function getButton(page: Page, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }
 
-export function tapButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).tap();
+/** Waits before the tap, because the app ignores the second half of a double tap. */
+export async function tapButton(page: Page, name: string | RegExp) {
+  await page.waitForTimeout(DOUBLE_TAP_MS);
+  await getButton(page, name).tap();
 }
 
 /** Taps a bottom tab or a segment. A segment's count is ignored. */

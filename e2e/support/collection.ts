@@ -32,7 +32,7 @@ export async function chooseCoverPhoto(page: Page) {
     image.data.set([index % image.width, index / image.width, 200, 255], index * 4);
   }
   const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose photo');
+  await tapButton(page, 'Choose a photo');
   const file = { name: 'model.png', mimeType: 'image/png', buffer: PNG.sync.write(image) };
   await (await fileChooser).setFiles(file);
 }

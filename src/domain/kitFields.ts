@@ -11,7 +11,6 @@ const GRADE_PATTERNS: [Grade, RegExp][] = [
 ];
 const NO_SCALE = /^(-*$|(no|non|none|nonscale|n\/a)\b)/i;
 const SCALE_RATIO = /^(\d+) ?[:/⁄] ?(\d+)$/;
-const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
 export function parseGrade(text: string): Grade {
   const letters = text
@@ -29,14 +28,17 @@ export function parseScale(text: string): string | null {
 
 /** Trims `text`, and turns each run of whitespace and control characters into one space. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return text.replace(/[\s\p{Cc}\u200B]+/gu, ' ').trim();
 }
 
-/** Returns `text` unchanged if it fits `maxLength`, and otherwise its start with an ellipsis. */
+/** Returns `text` unchanged if it fits `maxLength` code points, and otherwise its start with an ellipsis. */
 export function shortenText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const start = text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '');
-  return `${start.trimEnd()}…`;
+  const codePoints = [...text];
+  if (codePoints.length <= maxLength) return text;
+  return `${codePoints
+    .slice(0, maxLength - 1)
+    .join('')
+    .trimEnd()}…`;
 }
 
 export function shortenKitName(text: string): { name: string; isShortened: boolean } {

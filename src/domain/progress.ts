@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
 import { getRequired } from './getRequired';
 import type { SectionPart } from './kit';
@@ -50,6 +50,10 @@ export function isSectionDone(progress: BuildProgress, sectionId: string): boole
 
 export function getCutQuantity(progress: BuildProgress, entries: readonly SectionPart[]): number {
   return sumQuantity(entries.filter(entry => getPartProgress(progress, entry).cut));
+}
+
+export function getSectionIds({ targets }: PartProgressUpdate): string[] {
+  return uniq(targets.map(target => target.sectionId));
 }
 
 export function countDoneSections(progress: BuildProgress): number {

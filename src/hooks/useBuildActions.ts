@@ -54,7 +54,7 @@ export function useBuildActions(): BuildActions {
   async function resetBuild({ buildId, name }: BuildTarget): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Reset progress?',
-      message: `Every tick in ${name} is cleared. The kit and its photos stay.`,
+      message: `Every tick in ${name} is cleared. The kit, its photos and its flagged parts stay.`,
       confirmLabel: 'Reset progress',
       isDestructive: true,
     });

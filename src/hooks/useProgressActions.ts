@@ -1,6 +1,5 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { uniq } from 'es-toolkit';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import {
   restoreSectionProgress,
@@ -12,6 +11,7 @@ import {
   applyPartProgressUpdate,
   type BuildProgress,
   countDoneSections,
+  getSectionIds,
   getSectionProgress,
   markSection,
   type PartFlag,
@@ -59,6 +59,8 @@ export function useProgressActions({ build, partIndex }: BuildData): ProgressAct
   const completeBuild = useCompleteBuild();
   const { buildId, name: kitName } = build;
   const readProgress = useProgressReader(buildId);
+  // An undo belongs to the list that offered it.
+  useEffect(() => hideUndoToast, []);
   return useMemo(
     () =>
       createProgressActions({
@@ -103,13 +105,18 @@ function createProgressActions(context: ProgressContext): ProgressActions {
 
   return {
     togglePartFlag(targets, flag) {
-      commitUpdate(createToggleUpdate(readProgress(), targets, flag));
+      const update = createToggleUpdate(readProgress(), targets, flag);
+      const unticksSeveral = !update.value && update.targets.length > 1;
+      const message = `Unticked in ${update.targets.length} sections`;
+      commitUpdate(
+        update,
+        unticksSeveral ? prepareUndo(message, getSectionIds(update)) : undefined,
+      );
     },
 
     markAllCut(targets) {
       const update = createFlagUpdate(readProgress(), { targets, flag: 'cut', value: true });
-      const sectionIds = uniq(update.targets.map(target => target.sectionId));
-      commitUpdate(update, prepareUndo('All parts marked cut', sectionIds));
+      commitUpdate(update, prepareUndo('All parts marked cut', getSectionIds(update)));
     },
 
     markSectionDone(sectionId, isDone) {

@@ -82,12 +82,25 @@ test('undoing "Mark all cut" restores every section', async () => {
   expect(getPartProgress(progress, getEntry('Left Leg', 'B-15')).cut).toBe(false);
 });
 
-test('opening a batch ends a pause and keeps the current section', async () => {
+test('unticking a row in several sections can be undone', async () => {
+  await openBuildShortcut('Batch', { sections: SECTIONS });
+  await listAllSections();
+  await press('B-15 cut', 'checkbox');
+  await press('B-15 cut', 'checkbox');
+
+  await press('Undo');
+
+  await expectVisible('6/9 cut');
+});
+
+test('listing a batch ends a pause and keeps the current section', async () => {
   const { services, buildId, getSectionId } = await openBuildShortcut('Batch', {
     sections: SECTIONS,
     state: 'paused',
     doneSectionCount: 1,
   });
+
+  await listAllSections();
 
   await waitFor(async () =>
     expect(await getBuild(services.database, buildId)).toMatchObject({

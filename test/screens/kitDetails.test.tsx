@@ -105,7 +105,7 @@ test('a denied camera permission offers the system settings', async () => {
   const { services } = await openKitDetails();
   services.photoPicker.queueStatus('permission_denied');
 
-  await press('Take photo');
+  await press('Take a photo');
 
   expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
 });

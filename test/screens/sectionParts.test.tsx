@@ -109,6 +109,16 @@ test('a later tick withdraws the undo', async () => {
   await expectAbsent('Undo');
 });
 
+test('leaving the section withdraws the undo', async () => {
+  await openFirstSection();
+  await press('Mark all cut');
+  await expectVisible('Undo');
+
+  await press('Next: Left Leg');
+
+  await expectAbsent('Undo');
+});
+
 test('"Mark section done" leaves the ticks alone', async () => {
   await openFirstSection();
 

@@ -17,13 +17,13 @@ export function CoverButtons({ build }: { build: BuildSummary }): ReactElement {
   return (
     <Row isWrapping style={styles.row}>
       <Button
-        label="Take photo"
+        label="Take a photo"
         icon={Camera}
         onPress={() => pickCover('camera')}
         {...sharedProps}
       />
       <Button
-        label="Choose photo"
+        label="Choose a photo"
         icon={Images}
         onPress={() => pickCover('library')}
         {...sharedProps}

@@ -5,6 +5,7 @@ import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
 import { Icon } from './Icon';
+import { ignoreStrayTap } from './ignoreStrayTap';
 import type { ButtonProps } from './PrimaryButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,12 +24,18 @@ export function Button({
   icon,
   variant = 'outlined',
   style,
+  onPress,
   ...props
 }: ButtonProps & { variant?: keyof typeof CONTENT_COLORS }): ReactElement {
   const styles = useStyles();
   const color = CONTENT_COLORS[variant];
   return (
-    <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, styles[variant], style]}
+      onPress={ignoreStrayTap(label, onPress)}
+      {...props}
+    >
       {icon && <Icon icon={icon} color={color} size={17} />}
       <Text
         variant={variant === 'pill' ? 'subheading' : 'label'}

@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
 import { Icon } from './Icon';
+import { ignoreStrayTap } from './ignoreStrayTap';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,10 +19,21 @@ export interface ButtonProps {
 }
 
 /** A screen's main action: a pill with an outline, a gap and a dark core. */
-export function PrimaryButton({ label, icon, style, ...props }: ButtonProps): ReactElement {
+export function PrimaryButton({
+  label,
+  icon,
+  style,
+  onPress,
+  ...props
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={[styles.outline, style]} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.outline, style]}
+      onPress={ignoreStrayTap(label, onPress)}
+      {...props}
+    >
       <View style={styles.core}>
         {icon && <Icon icon={icon} color="onInverse" size={18} />}
         <Text

@@ -33,9 +33,17 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
 
   return (
     <Portal>
-      <View role="alert" style={[styles.toast, isError && styles.error, { top, left, right }]}>
+      <View
+        role="alert"
+        style={[
+          styles.toast,
+          isError && styles.error,
+          action && styles.betweenButtons,
+          { top, left, right },
+        ]}
+      >
         <Row style={styles.content}>
-          <Icon icon={isError ? CircleAlert : CircleCheck} color={contentColor} />
+          {!action && <Icon icon={isError ? CircleAlert : CircleCheck} color={contentColor} />}
           <Text variant="label" color={contentColor} isCompact style={styles.message}>
             {message}
           </Text>
@@ -70,9 +78,16 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: `0 6px 16px ${colors.shadow}`,
     pointerEvents: 'box-none',
   },
+  // A tap that is aimed at a header button must not land on the action.
+  betweenButtons: { marginHorizontal: GUTTER + TOUCH_TARGET + SPACING.xs },
   error: { backgroundColor: colors.accent },
-  content: { flex: 1, padding: SPACING.md, pointerEvents: 'none' },
+  content: {
+    flex: 1,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    pointerEvents: 'none',
+  },
   message: { flex: 1 },
-  action: { minWidth: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACING.base },
+  action: { minWidth: TOUCH_TARGET, justifyContent: 'center', paddingRight: SPACING.md },
   actionLabel: { textDecorationLine: 'underline' },
 }));

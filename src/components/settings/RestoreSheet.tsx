@@ -47,7 +47,9 @@ export function RestoreSheet({ contents, losses, resolve }: RestoreConfirmation)
         </Text>
       </View>
       {warning !== null && <Banner icon={TriangleAlert} tone="warning" message={warning} />}
-      <Text>It replaces everything on this phone.</Text>
+      <Text>
+        It replaces everything on this phone, including kits, notes and photos changed since.
+      </Text>
       <Row style={styles.tiles}>
         <StatisticTile value={backlogCount} label="In backlog" icon={Package} tone="info" />
         <StatisticTile value={activeCount} label="In progress" icon={Hammer} tone="accent" />

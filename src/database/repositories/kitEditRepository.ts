@@ -33,7 +33,7 @@ interface KitEdit {
   changes: PartListChanges;
 }
 
-export function getKitBuild(database: Database, kitId: string): Promise<KitEdit['build']> {
+function getKitBuild(database: Database, kitId: string): Promise<KitEdit['build']> {
   return database
     .selectFrom('build')
     .select(['id', 'state'])
@@ -92,11 +92,8 @@ export function updateKit(database: Database, draft: KitDraft, fields: KitFields
       parts: changes.parts.added,
       sectionParts: changes.sectionParts.added,
     });
-    // The progress of a completed build is read-only.
-    if (build.state !== 'completed') {
-      for (const [sectionId, state] of getSectionStateChanges(partList, changes, progress)) {
-        await writeSectionState(transaction, build.id, sectionId, state);
-      }
+    for (const [sectionId, state] of getSectionStateChanges(partList, changes, progress)) {
+      await writeSectionState(transaction, build.id, sectionId, state);
     }
     await renumberManual(transaction, kitId);
     await transaction

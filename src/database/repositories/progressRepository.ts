@@ -1,4 +1,4 @@
-import { chunk, uniq } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { insertRows, ROWS_PER_STATEMENT } from '@/database/insertRows';
@@ -11,6 +11,7 @@ import {
 import { assertProgressEditable, type BuildState } from '@/domain/build';
 import {
   type BuildProgress,
+  getSectionIds,
   getSectionProgress,
   getStateAfterPartUpdate,
   markSection,
@@ -58,7 +59,7 @@ export function updatePartProgress(
 ): Promise<void> {
   return database.transaction().execute(async transaction => {
     await writePartFlags(transaction, buildId, update);
-    const sectionIds = uniq(update.targets.map(target => target.sectionId));
+    const sectionIds = getSectionIds(update);
     for (const section of await getSectionStatuses(transaction, buildId, sectionIds)) {
       assertProgressEditable(section.buildState);
       const areAllPartsDone = section.areAllPartsDone === 1;

@@ -25,7 +25,6 @@ export function BatchScreen({ route }: StaticScreenProps<{ buildId: string }>): 
   const buildQuery = useBuildData(buildId);
   const batchQuery = useBatchSectionIds(buildId);
   useKeepAwake();
-  useRecordActivity(buildId);
   const fallbackHeader = <StackHeader title="Batch" />;
   return (
     <Screen>
@@ -45,13 +44,11 @@ function Batch({
   partIndex,
   sectionIds,
 }: BuildData & { sectionIds: string[] }): ReactElement {
-  const actions = useProgressActions({ build, partIndex });
   const [isChoosing, setIsChoosing] = useState(sectionIds.length === 0);
   const sections = useMemo(
     () => partIndex.sections.filter(section => sectionIds.includes(section.id)),
     [partIndex, sectionIds],
   );
-  const entries = useMemo(() => sections.flatMap(section => section.entries), [sections]);
   const chooseButton = {
     label: 'Choose sections',
     icon: ListChecks,
@@ -75,14 +72,11 @@ function Batch({
           <StackHeader title="Batch" subtitle={describeBatch(sections, partIndex.sections.length)}>
             <IconButton {...chooseButton} />
           </StackHeader>
-          <ChecklistToolbar build={build} sections={sections} actions={actions} />
-          <PartChecklist
+          <BatchList
             key={sectionIds.join()}
             build={build}
             partIndex={partIndex}
-            entries={entries}
-            actions={actions}
-            describePart={describeSections}
+            sections={sections}
           />
         </>
       )}
@@ -94,6 +88,28 @@ function Batch({
           onDismiss={() => setIsChoosing(false)}
         />
       )}
+    </>
+  );
+}
+
+function BatchList({
+  build,
+  partIndex,
+  sections,
+}: BuildData & { sections: IndexedSection[] }): ReactElement {
+  const actions = useProgressActions({ build, partIndex });
+  const entries = useMemo(() => sections.flatMap(section => section.entries), [sections]);
+  useRecordActivity(build.buildId);
+  return (
+    <>
+      <ChecklistToolbar build={build} sections={sections} actions={actions} />
+      <PartChecklist
+        build={build}
+        partIndex={partIndex}
+        entries={entries}
+        actions={actions}
+        describePart={describeSections}
+      />
     </>
   );
 }

@@ -12,11 +12,11 @@ import { PrimaryButton } from '@/components/common/PrimaryButton';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen, ScreenFooter } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { DraftNotices } from '@/components/editor/DraftNotices';
 import { DraftSectionList } from '@/components/editor/DraftSectionList';
 import { KitDetailsFields } from '@/components/editor/KitDetailsFields';
 import { KitSummary } from '@/components/editor/KitSummary';
 import { ManualPhotosCard } from '@/components/editor/ManualPhotosCard';
+import { RestoredDraftNotice } from '@/components/editor/RestoredDraftNotice';
 import { RunnersCard } from '@/components/editor/RunnersCard';
 import { kitDetailsSchema } from '@/domain/kitDraft/fieldSchemas';
 import { useEditorExit } from '@/hooks/editor/useEditorExit';
@@ -36,7 +36,7 @@ export function KitEditorScreen({
   );
 }
 
-function KitEditor({ draft, baseline, isRestored, buildState }: OpenedDraft): ReactElement {
+function KitEditor({ draft, baseline, isRestored }: OpenedDraft): ReactElement {
   const navigation = useNavigation();
   const listRef = useRef<FlatList<string>>(null);
   const { save, isSaving } = useEditorExit();
@@ -69,7 +69,7 @@ function KitEditor({ draft, baseline, isRestored, buildState }: OpenedDraft): Re
         ref={listRef}
         header={
           <>
-            <DraftNotices isRestored={isRestored} buildState={buildState} onStartOver={startOver} />
+            {isRestored && <RestoredDraftNotice onStartOver={startOver} />}
             <KitSummary />
             <KitDetailsFields control={control} />
             <Card>

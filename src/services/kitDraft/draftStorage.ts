@@ -1,7 +1,5 @@
 import { deleteDraftRow, findDraftRow } from '@/database/repositories/kitDraftRepository';
-import { getKitBuild } from '@/database/repositories/kitEditRepository';
 import { getKitDefinition } from '@/database/repositories/kitRepository';
-import type { BuildState } from '@/domain/build';
 import {
   createDraftFromKit,
   createEmptyDraft,
@@ -20,8 +18,6 @@ export interface OpenedDraft {
   /** The stored kit, or an empty one. The draft has unsaved changes if it differs from this. */
   baseline: KitDraft;
   isRestored: boolean;
-  /** Null for a new kit. */
-  buildState: BuildState | null;
 }
 
 function getDraftDirectory(kitId: string): string {
@@ -43,7 +39,6 @@ export async function openKitDraft(
     draft: restored ?? baseline,
     baseline,
     isRestored: restored !== null,
-    buildState: kitId ? (await getKitBuild(database, kitId)).state : null,
   };
 }
 
