@@ -1,10 +1,11 @@
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
-from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy import URL, Engine, create_engine, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
-from sqlalchemy.pool import NullPool
+from sqlalchemy.pool import ConnectionPoolEntry, NullPool
 
 from sprueline_catalog.settings import DatabaseSettings
 
@@ -12,6 +13,9 @@ CONNECT_TIMEOUT_SECONDS = 3
 NETWORK_TIMEOUT_MILLISECONDS = 5_000
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 5
+# The planner assumes that a word's matches are spread evenly over kits_rank_index, but they cluster
+# by name length. At the default of 0.005, it scans that index where the trigram index is faster.
+CPU_INDEX_TUPLE_COST = 0.5
 
 Result = TypeVar("Result")
 
@@ -29,7 +33,7 @@ def create_write_engine(settings: DatabaseSettings) -> Engine:
 
 
 def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_url(settings),
         isolation_level="AUTOCOMMIT",
         pool_size=POOL_SIZE,
@@ -45,6 +49,14 @@ def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
             "prepare_threshold": None,
         },
     )
+    event.listen(engine.sync_engine, "connect", configure_planner)
+    return engine
+
+
+def configure_planner(connection: DBAPIConnection, _entry: ConnectionPoolEntry) -> None:
+    cursor = connection.cursor()
+    cursor.execute(f"SET cpu_index_tuple_cost = {CPU_INDEX_TUPLE_COST}")
+    cursor.close()
 
 
 async def run_read(
