@@ -34,8 +34,15 @@ test('a failed tick', async ({ page }) => {
   await getKitCard(page, 'Vesper Lancer').tap();
   await tapButton(page, /^Resume/);
   await getCheckbox(page, 'A-3 cut').tap();
-  await expect(getVisibleText(page, /Couldn't save/)).toBeVisible();
+  await expect(getVisibleText(page, /Couldn’t save/)).toBeVisible();
   await captureScreen(page, 'section-parts-failed-write');
+});
+
+test('an undo', async ({ page }) => {
+  await openApp(page, 'collection');
+  await tapButton(page, 'Continue');
+  await tapButton(page, 'Mark all cut');
+  await captureScreen(page, 'section-parts-undo');
 });
 
 test('a failed read', async ({ page }) => {

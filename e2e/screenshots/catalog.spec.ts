@@ -75,7 +75,7 @@ test('a failed next catalog page', async ({ page }) => {
   await openCatalog(page, 'catalogFailingNextPage');
   await searchCatalog(page, 'halcyon');
   await expect(getVisibleText(page, 'Results')).toBeVisible();
-  await captureWithText(page, "Couldn't load more kits", 'catalog-next-page-failed');
+  await captureWithText(page, 'Couldn’t load more kits', 'catalog-next-page-failed');
 });
 
 test('a catalog download', async ({ page }) => {

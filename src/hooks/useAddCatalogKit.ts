@@ -11,7 +11,7 @@ import { requestConfirmation, showDialog, showToast } from '@/stores/useOverlayS
 import { runLongTask } from './runLongTask';
 import { useLocalMutation } from './useLocalMutation';
 
-const FAILURE_TITLE = "Couldn't add the kit";
+const FAILURE_TITLE = 'Couldn’t add the kit';
 
 /** Returns a function that adds a kit to the backlog. It ignores calls while one is running. */
 export function useAddCatalogKit(): (summary: CatalogSummary) => void {

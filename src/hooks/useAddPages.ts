@@ -40,7 +40,7 @@ export function useAddPages(kitId: string, pageCount: number): AddPagesActions {
               : undefined,
         });
       }),
-    failureTitle: "Couldn't add the photos",
+    failureTitle: 'Couldn’t add the photos',
   });
   const addFromSource = (source: PhotoSource): void =>
     mutate({ source, existingPageCount: pageCount });

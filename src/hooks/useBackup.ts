@@ -39,7 +39,7 @@ export interface RestoreFlow {
 
 export function useExportBackup(): () => void {
   const { mutate, isPending } = useLocalMutation({
-    failureTitle: "Couldn't export the backup",
+    failureTitle: 'Couldn’t export the backup',
     getStaleKeys: () => [],
     write: async services => {
       const { archivePath, missingPhotoCount } = await runLongTask(
@@ -79,7 +79,7 @@ export function useRestoreBackup({ isRecovery }: { isRecovery: boolean }): Resto
   }
 
   const { mutate, isPending } = useLocalMutation({
-    failureTitle: "Couldn't restore the backup",
+    failureTitle: 'Couldn’t restore the backup',
     getStaleKeys: () => [],
     write: services =>
       withTemporaryDirectory(services, async directory => {

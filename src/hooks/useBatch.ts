@@ -20,7 +20,7 @@ export function useSaveBatch(buildId: string): UseMutationResult<void, Error, st
   return useLocalMutation({
     write: ({ database }, sectionIds: string[]) =>
       saveBatchSectionIds(database, buildId, sectionIds),
-    failureTitle: "Couldn't save the batch",
+    failureTitle: 'Couldn’t save the batch',
     getStaleKeys: () => [getBatchKey(buildId)],
   });
 }

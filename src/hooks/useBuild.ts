@@ -94,7 +94,7 @@ export function useProgressReader(buildId: string): () => BuildProgress {
 export function useRecordActivity(buildId: string, sectionId?: string): void {
   const { mutate } = useLocalMutation({
     write: ({ database }) => recordBuildActivity(database, buildId, sectionId),
-    failureTitle: "Couldn't save your place",
+    failureTitle: 'Couldn’t save your place',
     getStaleKeys: () => [buildKeys.summary(buildId), COLLECTION_KEY],
   });
   useEffect(() => mutate(), [mutate, buildId, sectionId]);

@@ -33,18 +33,18 @@ export function useBuildActions(): BuildActions {
   const stateChange = useLocalMutation({
     write: ({ database }, { buildId, action }: Parameters<BuildActions['changeState']>[0]) =>
       applyBuildAction(database, buildId, action),
-    failureTitle: "Couldn't update the build",
+    failureTitle: 'Couldn’t update the build',
     onSuccess: (_result, { action }) => showToast({ message: STATE_CHANGE_MESSAGES[action] }),
   });
   const reset = useLocalMutation({
     write: ({ database }, buildId: string) => resetProgress(database, buildId),
-    failureTitle: "Couldn't reset the progress",
+    failureTitle: 'Couldn’t reset the progress',
     onSuccess: () => showToast({ message: 'Progress reset' }),
   });
   const deletion = useLocalMutation({
     write: (services, { kitId }: { kitId: string; onDeleted?: () => void }) =>
       deleteKit(services, kitId),
-    failureTitle: "Couldn't delete the kit",
+    failureTitle: 'Couldn’t delete the kit',
     onSuccess: (_result, { onDeleted }) => {
       onDeleted?.();
       showToast({ message: 'Kit deleted' });
@@ -64,7 +64,7 @@ export function useBuildActions(): BuildActions {
   async function deleteBuild({ kitId, name }: BuildTarget, onDeleted?: () => void): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this kit?',
-      message: `${name} is removed with its build, progress and photos. This can't be undone.`,
+      message: `${name} is removed with its build, progress and photos. This can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -79,7 +79,7 @@ export function useCompleteBuild(): (buildId: string) => void {
   const navigation = useNavigation();
   return useLocalMutation({
     write: ({ database }, buildId: string) => applyBuildAction(database, buildId, 'complete'),
-    failureTitle: "Couldn't complete the build",
+    failureTitle: 'Couldn’t complete the build',
     onSuccess: (_result, buildId) => {
       const params = { segment: 'completed' } as const;
       navigation.navigate('Tabs', { screen: 'Collection', params }, { pop: true });
@@ -106,7 +106,7 @@ function useStartBuild(): BuildActions['startBuild'] {
     }
   }
 
-  const start = useLocalMutation({ write: writeStart, failureTitle: "Couldn't start the build" });
+  const start = useLocalMutation({ write: writeStart, failureTitle: 'Couldn’t start the build' });
 
   return async build => {
     if (start.isPending) return;

@@ -21,7 +21,7 @@ export function useCollection(): UseQueryResult<BuildSummary[]> {
 export function useDuplicateKit(): (kit: SourceKit) => void {
   return useLocalMutation({
     write: duplicateKit,
-    failureTitle: "Couldn't copy the kit",
+    failureTitle: 'Couldn’t copy the kit',
     onSuccess: () => showToast({ message: 'A fresh copy is in your backlog' }),
   }).mutate;
 }

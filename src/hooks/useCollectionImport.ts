@@ -62,7 +62,7 @@ export function useCollectionImport(csv: CollectionCsv): CollectionImport {
 
   const { mutate, isPending, isSuccess } = useLocalMutation({
     write: writeKits,
-    failureTitle: "Couldn't import the kits",
+    failureTitle: 'Couldn’t import the kits',
   });
   const isSubmitted = isPending || isSuccess;
   useDiscardConfirmation(grades !== DEFAULT_GRADE_CHOICES && !isSubmitted, {

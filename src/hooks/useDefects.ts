@@ -27,7 +27,7 @@ export function useSetDefect(
       defect
         ? saveDefect(database, buildId, partId, defect)
         : deleteDefect(database, buildId, partId),
-    failureTitle: "Couldn't save the flag",
+    failureTitle: 'Couldn’t save the flag',
     getStaleKeys: () => [getDefectsKey(buildId)],
   });
 }
@@ -35,7 +35,7 @@ export function useSetDefect(
 export function useShareReplacementRequest(): (text: string) => void {
   return useLocalMutation({
     write: ({ shareSheet }, text: string) => shareSheet.shareText(text),
-    failureTitle: "Couldn't share the list",
+    failureTitle: 'Couldn’t share the list',
     getStaleKeys: () => [],
   }).mutate;
 }

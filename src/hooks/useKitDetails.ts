@@ -31,7 +31,7 @@ export function useKitNotes(kitId: string): UseQueryResult<string> {
 export function useSaveKitNotes(kitId: string): UseMutationResult<void, Error, string> {
   return useLocalMutation({
     write: ({ database }, notes: string) => updateKitNotes(database, kitId, notes),
-    failureTitle: "Couldn't save your notes",
+    failureTitle: 'Couldn’t save your notes',
     getStaleKeys: () => [kitDetailsKeys.notes(kitId)],
   });
 }
@@ -40,7 +40,7 @@ export function useCorrectBuildDate(buildId: string): (correction: DateCorrectio
   return useLocalMutation({
     write: ({ database }, correction: DateCorrection) =>
       correctBuildDate(database, buildId, correction),
-    failureTitle: "Couldn't save the date",
+    failureTitle: 'Couldn’t save the date',
   }).mutate;
 }
 
@@ -57,11 +57,11 @@ export function useCoverActions(kitId: string): CoverActions {
         const [photo] = await pickPhotos(services, { source, selectionLimit: 1, targetDirectory });
         if (photo) await storeCoverPhoto(services, kitId, photo);
       }),
-    failureTitle: "Couldn't add the photo",
+    failureTitle: 'Couldn’t add the photo',
   });
   const removal = useLocalMutation({
     write: services => deleteCoverPhoto(services, kitId),
-    failureTitle: "Couldn't remove the photo",
+    failureTitle: 'Couldn’t remove the photo',
   });
 
   async function removeCover(): Promise<void> {

@@ -41,7 +41,7 @@ export function useSavePosition(buildId: string): (position: ManualPosition) => 
   const { mutate } = useLocalMutation({
     write: ({ database }, position: StoredPosition) =>
       saveManualPosition(database, buildId, position),
-    failureTitle: "Couldn't save your place",
+    failureTitle: 'Couldn’t save your place',
     getStaleKeys: () => [],
   });
   return useCallback(

@@ -14,7 +14,7 @@ export function useMoveInManual(kitId: string): (move: ManualMove) => void {
   const { mutate } = useLocalMutation({
     write: (services, move: ManualMove) =>
       changeKitFiles(services, kitId, () => applyManualMove(services.database, kitId, move)),
-    failureTitle: "Couldn't save the new order",
+    failureTitle: 'Couldn’t save the new order',
   });
   return move => {
     const queryKey = kitKeys.manual(kitId);

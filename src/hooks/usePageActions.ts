@@ -23,7 +23,7 @@ interface PageActions {
 export function usePageActions(kitId: string): PageActions {
   const rotation = useLocalMutation({
     write: (services, { pageId }: { pageId: string }) => rotatePage(services, kitId, pageId),
-    failureTitle: "Couldn't rotate the page",
+    failureTitle: 'Couldn’t rotate the page',
   });
   const replacement = useLocalMutation({
     write: (services, { pageId, source }: { pageId: string; source: PhotoSource }) =>
@@ -33,12 +33,12 @@ export function usePageActions(kitId: string): PageActions {
         await assertUsableImage(services, photo);
         await replacePageImage(services, { kitId, pageId }, photo.path);
       }),
-    failureTitle: "Couldn't replace the photo",
+    failureTitle: 'Couldn’t replace the photo',
   });
   const deletion = useLocalMutation({
     write: (services, pageId: string) =>
       changeKitFiles(services, kitId, () => deletePage(services.database, kitId, pageId)),
-    failureTitle: "Couldn't delete the page",
+    failureTitle: 'Couldn’t delete the page',
   });
 
   return {

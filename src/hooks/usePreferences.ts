@@ -32,7 +32,7 @@ export function usePreference<Name extends keyof Preferences>(
       return savePreferences(preferenceStore, updated);
     },
     onError: error => {
-      reportFailure(logger, "Couldn't save the setting", error);
+      reportFailure(logger, 'Couldn’t save the setting', error);
       return queryClient.invalidateQueries({ queryKey: PREFERENCES_KEY });
     },
   });

@@ -151,7 +151,7 @@ async function commitChange(
   try {
     await write();
   } catch (error) {
-    reportFailure(services.logger, "Couldn't save that change", error);
+    reportFailure(services.logger, 'Couldn’t save that change', error);
     await queryClient.invalidateQueries({ queryKey });
     return;
   }

@@ -18,7 +18,7 @@ export function useRecoveryActions(): RecoveryActions {
   const queryClient = useQueryClient();
 
   const retry = useLocalMutation({
-    failureTitle: "Couldn't open your collection",
+    failureTitle: 'Couldn’t open your collection',
     getStaleKeys: () => [],
     write: async services => {
       await services.closeDatabase();
@@ -28,7 +28,7 @@ export function useRecoveryActions(): RecoveryActions {
   });
 
   const databaseExport = useLocalMutation({
-    failureTitle: "Couldn't export the files",
+    failureTitle: 'Couldn’t export the files',
     getStaleKeys: () => [],
     write: async services => {
       const archivePath = await runLongTask(

@@ -29,7 +29,7 @@ export function useStorageUsage(): UseQueryResult<StorageUsage> {
 
 export function useClearCatalogCache(): () => void {
   const { mutate } = useLocalMutation({
-    failureTitle: "Couldn't clear the cache",
+    failureTitle: 'Couldn’t clear the cache',
     write: ({ database }) => clearCatalogCache(database),
     onSuccess: () => showToast({ tone: 'success', message: 'Catalog cache cleared' }),
   });

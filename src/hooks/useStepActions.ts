@@ -24,7 +24,7 @@ export function useSaveStep(
           ? appendStep(services.database, kitId, fields)
           : replaceStep(services.database, stepId, fields),
       ),
-    failureTitle: "Couldn't save the step",
+    failureTitle: 'Couldn’t save the step',
   });
 }
 
@@ -33,7 +33,7 @@ export function useDeleteStep(kitId: string): (step: ManualStep) => Promise<void
   const { mutate } = useLocalMutation({
     write: (services, stepId: string) =>
       changeKitFiles(services, kitId, () => deleteStep(services.database, kitId, stepId)),
-    failureTitle: "Couldn't delete the step",
+    failureTitle: 'Couldn’t delete the step',
   });
   return async step => {
     const isConfirmed = await requestConfirmation({

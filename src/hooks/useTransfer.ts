@@ -55,7 +55,7 @@ export function useImportFromFile(): () => void {
         if (file?.format === 'csv') await previewCsv(services, file);
         if (file?.format === 'kitArchive') await importKit(services, file, directory);
       }),
-    failureTitle: "Couldn't import the file",
+    failureTitle: 'Couldn’t import the file',
   });
   return () => {
     if (!isPending) mutate();
@@ -66,7 +66,7 @@ export function useImportFromFile(): () => void {
 export function useShareKit(): (kit: SharedKit) => void {
   const { mutate } = useLocalMutation({
     write: shareKit,
-    failureTitle: "Couldn't share the kit",
+    failureTitle: 'Couldn’t share the kit',
     getStaleKeys: () => [],
   });
   return kit => mutate(kit);
@@ -76,7 +76,7 @@ export function useExportCollection(): () => void {
   const { mutate, isPending } = useLocalMutation({
     write: async services =>
       services.shareSheet.shareFile(await writeCollectionCsv(services), 'text/csv'),
-    failureTitle: "Couldn't export the collection",
+    failureTitle: 'Couldn’t export the collection',
     getStaleKeys: () => [],
   });
   return () => {

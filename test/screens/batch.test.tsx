@@ -49,7 +49,7 @@ test('a selection that fails to save stays in the chooser', async () => {
 
   await listAllSections();
 
-  await expectVisible(/Couldn't save the batch/);
+  await expectVisible(/Couldn’t save the batch/);
   expect(screen.getByRole('checkbox', { name: 'Head' })).toBeChecked();
 });
 

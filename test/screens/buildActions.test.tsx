@@ -91,6 +91,6 @@ test('a failed start is reported and leaves the kit in the backlog', async () =>
 
   await press('Start build');
 
-  await expectVisible(/Couldn't start the build/);
+  await expectVisible(/Couldn’t start the build/);
   expect(await findButton('Start build')).toBeVisible();
 });

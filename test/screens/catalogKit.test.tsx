@@ -84,7 +84,7 @@ describe('adding', () => {
     await press('Cancel');
 
     await expectAbsent('Adding Example Robot');
-    await expectAbsent(/Couldn't add/);
+    await expectAbsent(/Couldn’t add/);
     expect(await getKitCount(services)).toBe(0);
   });
 
@@ -105,7 +105,7 @@ describe('adding', () => {
 
     await press('Add to backlog');
 
-    await expectVisible(/Couldn't add the kit. Check your storage/);
+    await expectVisible(/Couldn’t add the kit. Check your storage/);
   });
 
   test('an incomplete kit says so once it is added', async () => {

@@ -146,13 +146,13 @@ describe('paging', () => {
     const { catalogApi } = await browseCatalog(serveTwoPages);
     catalogApi.mode = 'refusing';
     await press('Show more kits');
-    await expectVisible("Couldn't load more kits");
+    await expectVisible('Couldn’t load more kits');
     await expectVisible('Frame 0');
 
     catalogApi.mode = 'available';
     await press('Retry');
 
-    await expectAbsent("Couldn't load more kits");
+    await expectAbsent('Couldn’t load more kits');
     expect(catalogApi.queries.at(-1)?.offset).toBe(CATALOG_PAGE_SIZE);
   });
 });
@@ -160,7 +160,7 @@ describe('paging', () => {
 describe('failures', () => {
   test.each([
     ['timeout', 'The catalog took too long to answer'],
-    ['refused', "The catalog isn't available right now"],
+    ['refused', 'The catalog isn’t available right now'],
     ['unreachable', OFFLINE_MESSAGE],
   ] as const)('failure=%s shows a banner whose retry recovers', async (failure, message) => {
     const { catalogApi } = await openCatalog(services => {

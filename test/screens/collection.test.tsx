@@ -96,7 +96,7 @@ test('a failed deletion is shown and keeps the kit', async () => {
   await chooseKitMenuItem('Delete');
   await press('Delete');
 
-  await expectVisible(/^Couldn't delete the kit/);
+  await expectVisible(/^Couldn’t delete the kit/);
   await expectVisible('Example Robot');
 });
 

@@ -50,7 +50,7 @@ test('a failed save keeps the typed note', async () => {
 
   await press('Save flag');
 
-  await expectVisible(/Couldn't save the flag/);
+  await expectVisible(/Couldn’t save the flag/);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue(/Peg snapped/);
 });
 

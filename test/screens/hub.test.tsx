@@ -66,7 +66,7 @@ test('a failed read is an error with a retry, not an empty hub', async () => {
   const services = await createTestServices();
   failStatements(services, /^select/);
   await renderApp(services);
-  await expectVisible("Couldn't load this");
+  await expectVisible('Couldn’t load this');
   services.databaseFile.onStatement = undefined;
 
   await press('Try again');

@@ -41,7 +41,7 @@ test('asks before closing on notes whose write failed', async () => {
   const { services } = await openKitDetails();
   failStatements(services, /^update/);
   await enterText('Notes', 'Matte top coat');
-  await expectVisible("Your latest changes aren't saved yet.");
+  await expectVisible('Your latest changes aren’t saved yet.');
 
   await press('Go back');
   await press('Keep editing');
@@ -95,7 +95,7 @@ test('a completion date can be made unknown', async () => {
   await openKitDetails();
   await press('Completion date');
 
-  await press("I don't know the date");
+  await press('I don’t know the date');
   await press('Go back');
 
   await expectVisible('Date unknown');

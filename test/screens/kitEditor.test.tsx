@@ -89,7 +89,7 @@ describe('saving', () => {
 
     await press('Save');
 
-    await expectVisible(/Couldn't save the kit/);
+    await expectVisible(/Couldn’t save the kit/);
     expect((await openKitDraft(services)).draft.name).toBe('Example Robot');
   });
 
@@ -148,7 +148,7 @@ describe('the draft', () => {
     await press('Discard changes');
 
     await expectAbsent('New kit');
-    await expectVisible(/Couldn't (update|save) your draft/);
+    await expectVisible(/Couldn’t (update|save) your draft/);
   });
 
   test('loses the files of a removed photo', async () => {

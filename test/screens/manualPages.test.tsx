@@ -121,7 +121,7 @@ describe('adding photos', () => {
     await press('Add photos');
     await press('Choose from library');
 
-    await expectVisible(/Couldn't add the photos/);
+    await expectVisible(/Couldn’t add the photos/);
     expect(await listImagePaths(services)).toEqual(expected);
   });
 
@@ -154,7 +154,7 @@ test('returns to the stored order when a move fails', async () => {
   await press('Page 3 menu');
   await press('Move to start');
 
-  await expectVisible(/Couldn't save the new order/);
+  await expectVisible(/Couldn’t save the new order/);
   expect(await screen.findByRole('button', { name: 'Page 3, Step 3' })).toBeVisible();
 });
 

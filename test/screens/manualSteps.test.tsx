@@ -85,7 +85,7 @@ describe('a new step', () => {
 
     await press('Save step');
 
-    await expectVisible(/Couldn't save the step/);
+    await expectVisible(/Couldn’t save the step/);
     expect(screen.getByRole('checkbox', { name: 'A-3' })).toBeChecked();
   });
 

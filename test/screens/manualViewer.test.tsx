@@ -61,7 +61,7 @@ test('reports a position that cannot be saved, and stays readable', async () => 
 
   await press('Next');
 
-  await expectVisible(/Couldn't save your place/);
+  await expectVisible(/Couldn’t save your place/);
   await expectHeading('Step 2 of 3');
 });
 
@@ -206,6 +206,6 @@ describe('the page image', () => {
 
   it('gives way to an explanation when its file is missing', async () => {
     fireEvent(await findPageImage(), 'error');
-    await expectVisible("This page's photo is missing");
+    await expectVisible('This page’s photo is missing');
   });
 });

@@ -75,7 +75,7 @@ test('reports a failed write and takes the tick back', async () => {
 
   await press('A-3 cut', 'checkbox');
 
-  await expectVisible(/Couldn't save that change/);
+  await expectVisible(/Couldn’t save that change/);
   expect(await expectChecked('A-3 cut', false)).toBeVisible();
 });
 

@@ -180,6 +180,6 @@ describe('restore', () => {
     await pickBackup((await createSampleBackup()).bytes);
     failStatements(services, /^insert/);
     await press('Restore');
-    await expectVisible(/Couldn't restore the backup/);
+    await expectVisible(/Couldn’t restore the backup/);
   });
 });

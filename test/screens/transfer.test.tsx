@@ -162,7 +162,7 @@ describe('collection CSV', () => {
     await pressGrade('Grade of kits without one', 'SD');
     failStatements(services, /^insert into "build"/);
     await press('Import 3 kits');
-    await expectVisible(/^Couldn't import the kits/);
+    await expectVisible(/^Couldn’t import the kits/);
 
     services.databaseFile.onStatement = undefined;
 

@@ -73,7 +73,7 @@ function NextPageFooter({
       )}
       {nextPage === 'failed' && (
         <Banner
-          message="Couldn't load more kits"
+          message="Couldn’t load more kits"
           icon={CloudAlert}
           tone="accent"
           action={{ label: 'Retry', onPress: loadNextPage }}

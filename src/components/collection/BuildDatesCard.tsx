@@ -72,7 +72,7 @@ function DateSheet({ build, field, onSelect, onDismiss }: DateSheetProps): React
         allowedRange={getAllowedRange(build, field, new Date())}
         onSelect={onSelect}
       />
-      <Button label="I don't know the date" onPress={() => onSelect(null)} />
+      <Button label="I don’t know the date" onPress={() => onSelect(null)} />
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { LIMITS } from '@/domain/limits';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSaveKitNotes } from '@/hooks/useKitDetails';
 
-const WRITE_ERROR = "Your latest changes aren't saved yet.";
+const WRITE_ERROR = 'Your latest changes aren’t saved yet.';
 
 interface NotesFieldProps extends Pick<TextFieldProps, 'ref'> {
   kitId: string;
@@ -25,7 +25,7 @@ export function NotesField({ kitId, initialNotes, ref }: NotesFieldProps): React
 
   useDiscardConfirmation(error !== undefined, {
     title: 'Leave without your latest notes?',
-    message: "Your latest changes aren't saved. The notes go back to how they were before.",
+    message: 'Your latest changes aren’t saved. The notes go back to how they were before.',
     confirmLabel: 'Discard changes',
   });
 

@@ -32,7 +32,7 @@ export function QueryContent<Data>({
       ) : (
         <EmptyState
           icon={TriangleAlert}
-          title="Couldn't load this"
+          title="Couldn’t load this"
           message="Your kits and progress are still on this phone."
         >
           <PrimaryButton label="Try again" icon={RotateCw} onPress={() => void query.refetch()} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
 import { Text } from './Text';
@@ -65,11 +65,10 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(colors => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.xl, backgroundColor: colors.track },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: SPACING.xs },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.xl,
   },
   selected: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },

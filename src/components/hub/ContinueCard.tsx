@@ -22,6 +22,8 @@ import { SectionTrack } from './SectionTrack';
 
 const DRAWING_WIDTH_FRACTION = 0.44;
 const MAX_DRAWING_SIZE = 190;
+/** The rest of the drawing lies in the padding and beyond the edge of the card. */
+const DRAWING_OVERLAP_FRACTION = 0.8;
 /** A longer name is set smaller, so that three lines hold it. */
 const LARGE_NAME_MAX_LENGTH = 24;
 
@@ -51,7 +53,7 @@ export function ContinueCard({ summary }: { summary: ActiveBuildSummary }): Reac
       <View style={styles.drawing}>
         <RunnerDrawing seed={`${grade} ${name}`} palette={HERO_PALETTE} size={drawingSize} />
       </View>
-      <View style={[styles.titles, { paddingRight: drawingSize * 0.72 }]}>
+      <View style={[styles.titles, { paddingRight: drawingSize * DRAWING_OVERLAP_FRACTION }]}>
         <Text variant="overline" color="onHeroSecondary" isCompact>
           {describeActivity(state === 'paused', lastActiveAt)}
         </Text>

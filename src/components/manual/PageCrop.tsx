@@ -76,7 +76,7 @@ function MissingImage({ size, isThumbnail }: { size: Size; isThumbnail?: boolean
       {!isThumbnail && (
         <View style={styles.missingTexts}>
           <Text variant="heading" isCentered isCompact>
-            This page's photo is missing
+            This page’s photo is missing
           </Text>
           <Text variant="detail" color="textSecondary" isCentered isCompact>
             Its file is no longer on this phone. Replace the photo in Edit pages, and its steps will

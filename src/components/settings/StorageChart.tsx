@@ -30,7 +30,7 @@ export function StorageChart(): ReactElement {
         <Banner
           icon={TriangleAlert}
           tone="warning"
-          message="Couldn't measure the storage."
+          message="Couldn’t measure the storage."
           action={{ label: 'Try again', onPress: () => void refetch() }}
         />
       </View>

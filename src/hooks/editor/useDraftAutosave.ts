@@ -37,7 +37,7 @@ export function useDraftAutosave(): DraftAutosave {
     async () => {
       if (isFinished.current) return;
       await persistDraft(services).catch(error =>
-        reportFailure(services.logger, "Couldn't save your draft", error),
+        reportFailure(services.logger, 'Couldn’t save your draft', error),
       );
     },
     WRITE_DELAY_MS,

@@ -29,7 +29,7 @@ export function useDraftPhotos(): DraftPhotoActions {
         },
       );
     },
-    failureTitle: "Couldn't add the photos",
+    failureTitle: 'Couldn’t add the photos',
     getStaleKeys: () => [],
   });
 
@@ -39,7 +39,7 @@ export function useDraftPhotos(): DraftPhotoActions {
       await persistDraft(services);
       await deleteDraftPage(services, page);
     },
-    failureTitle: "Couldn't remove the photo",
+    failureTitle: 'Couldn’t remove the photo',
     getStaleKeys: () => [],
   });
 

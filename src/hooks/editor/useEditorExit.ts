@@ -64,7 +64,7 @@ export function useEditorExit(): { save(): void; isSaving: boolean } {
       if (isConfirmed) await autosave.finishWith(() => saveKitDraft(services, draft));
       return isConfirmed;
     },
-    failureTitle: "Couldn't save the kit",
+    failureTitle: 'Couldn’t save the kit',
     onSuccess: isConfirmed => {
       if (!isConfirmed) return;
       isSaved.current = true;
@@ -81,7 +81,7 @@ export function useEditorExit(): { save(): void; isSaving: boolean } {
       autosave.finishWith(() =>
         choice === 'keep' ? persistDraft(services) : discardKitDraft(services, getDraft().kitId),
       ),
-    failureTitle: "Couldn't update your draft",
+    failureTitle: 'Couldn’t update your draft',
     getStaleKeys: () => [],
     onSuccess: (_result, { action }) => navigation.dispatch(action),
   });

@@ -83,7 +83,7 @@ export function useListImport(sectionId: string | undefined): ListImport {
         (await requestConfirmation({ title: 'Replace the typed list?', confirmLabel: 'Replace' }));
       if (mayReplace) setText(fileText);
     },
-    failureTitle: "Couldn't read the file",
+    failureTitle: 'Couldn’t read the file',
     getStaleKeys: () => [],
   });
 
@@ -92,7 +92,7 @@ export function useListImport(sectionId: string | undefined): ListImport {
     // The preview of a long text can be a moment behind.
     const finalPlan = planListImport(getDraft(), text, { sectionId, answers });
     const message = getObstacle(finalPlan);
-    if (message !== null) return void showDialog({ title: "Couldn't add the parts", message });
+    if (message !== null) return void showDialog({ title: 'Couldn’t add the parts', message });
     if (finalPlan.problems.length > 0 && !(await confirmProblems(finalPlan))) return;
     setDraftFields({ pendingList: null });
     editDraftWithUndo(

@@ -46,7 +46,7 @@ export function CatalogKitScreen({
             <CatalogNotice
               icon={CloudOff}
               title="No saved preview"
-              message="This kit's sections, runners and manual will show when the catalog is back."
+              message="This kit’s sections, runners and manual will show when the catalog is back."
             />
           )}
         </ScrollContent>

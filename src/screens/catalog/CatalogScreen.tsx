@@ -37,7 +37,7 @@ export function CatalogScreen({
         <EmptyState
           icon={TextCursorInput}
           title="Keep typing"
-          message={`Type at least ${MIN_SEARCH_TEXT_LENGTH} characters of a kit's name or model number.`}
+          message={`Type at least ${MIN_SEARCH_TEXT_LENGTH} characters of a kit’s name or model number.`}
         />
       );
     }

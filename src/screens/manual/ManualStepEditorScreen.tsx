@@ -125,7 +125,7 @@ function NoSectionsState({ kitId }: { kitId: string }): ReactElement {
   return (
     <EmptyState
       title="No part list yet"
-      message="Each step belongs to a section. Add the kit's sections first."
+      message="Each step belongs to a section. Add the kit’s sections first."
     >
       <PrimaryButton
         label="Add part list"

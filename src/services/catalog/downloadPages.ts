@@ -67,7 +67,7 @@ async function downloadPage(
   } catch (cause) {
     if (!(cause instanceof DownloadError)) throw cause;
     throw new UserFacingError(
-      `${pageName} couldn't be downloaded, so nothing was added. Check your connection and try again.`,
+      `${pageName} couldn’t be downloaded, so nothing was added. Check your connection and try again.`,
       { cause },
     );
   }

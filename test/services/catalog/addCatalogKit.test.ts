@@ -105,7 +105,7 @@ test.each<[string, FakeDownload]>([
 ])('fault 9: %s for one page fails the add and stores nothing', async (_name, download) => {
   serveImages(services, download);
 
-  await expect(addExampleRobot()).rejects.toThrow("Page 2 of the manual couldn't be downloaded");
+  await expect(addExampleRobot()).rejects.toThrow('Page 2 of the manual couldn’t be downloaded');
   await expectNothingStored();
 });
 
@@ -117,7 +117,7 @@ test('fault 9: a download that never answers times out', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
   jest.useRealTimers();
 
-  expect(String(await result)).toContain("couldn't be downloaded");
+  expect(String(await result)).toContain('couldn’t be downloaded');
   await expectNothingStored();
 });
 
@@ -131,7 +131,7 @@ test('a sign-in page with status 200 fails the add and stores nothing', async ()
 test('a refused kit request fails the add and stores nothing', async () => {
   services.catalogApi.mode = 'refusing';
 
-  await expect(addExampleRobot()).rejects.toThrow("The catalog isn't available right now");
+  await expect(addExampleRobot()).rejects.toThrow('The catalog isn’t available right now');
   await expectNothingStored();
 });
 
