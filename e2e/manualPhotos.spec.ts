@@ -97,7 +97,7 @@ test('a step shows the same drawing after its page is rotated', async ({ page })
   ]);
 });
 
-test('fault 2: dragging a page reorders the manual', async ({ page }) => {
+test('dragging a page reorders the manual', async ({ page }) => {
   await openManual(page, 'manual');
   await openPageList(page);
 

@@ -140,7 +140,7 @@ test('a short, slow swipe turns to the next step', async ({ page }) => {
   await expectCropColours(page, [[0.25, 0.5, MAROON]]);
 });
 
-test('fault 4: swiping back works after zooming and swiping forward', async ({ page }) => {
+test('swiping back works after zooming and swiping forward', async ({ page }) => {
   await openPages(page);
   await pinchOut(page);
 

@@ -35,21 +35,24 @@ export function createPartIndex(partList: PartList): PartIndex {
   const runners = [...partList.runners].sort((left, right) =>
     compareNaturally(left.code, right.code),
   );
-  const runnerIndexes = new Map(runners.map((runner, index) => [runner.id, index]));
+  const runnerIndexes = new Map(runners.map((runner, index) => [runner, index]));
   const runnersById = new Map(runners.map(runner => [runner.id, runner]));
   const partsById = new Map(partList.parts.map(part => [part.id, part]));
   const sectionPartsBySectionId = groupBy(partList.sectionParts, link => link.sectionId);
 
-  function createEntry(sectionPart: SectionPart, sectionName: string): PartEntry {
-    const part = getRequired(partsById, sectionPart.partId);
-    const runner = getRequired(runnersById, part.runnerId);
-    const label = formatPartLabel(runner.code, part.number);
-    return { ...sectionPart, sectionName, runner, number: part.number, label };
+  function createEntry(
+    { sectionId, partId, quantity }: SectionPart,
+    sectionName: string,
+  ): PartEntry {
+    const { runnerId, number } = getRequired(partsById, partId);
+    const runner = getRequired(runnersById, runnerId);
+    const label = formatPartLabel(runner.code, number);
+    return { sectionId, partId, quantity, sectionName, runner, number, label };
   }
 
   function compareEntries(left: PartEntry, right: PartEntry): number {
     const runnerDifference =
-      getRequired(runnerIndexes, left.runner.id) - getRequired(runnerIndexes, right.runner.id);
+      getRequired(runnerIndexes, left.runner) - getRequired(runnerIndexes, right.runner);
     return runnerDifference || left.number - right.number;
   }
 

@@ -36,7 +36,7 @@ test('a grade in the text matches in any position', () => {
   expect(searchNames('halcyon mg')).toEqual(['Halcyon Mk-II']);
 });
 
-test('fault 11: a straight apostrophe finds a name with a curly one', () => {
+test('a straight apostrophe finds a name with a curly one', () => {
   expect(searchNames("warden's")).toEqual(['Warden’s Lancer']);
 });
 

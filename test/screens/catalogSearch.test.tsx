@@ -187,7 +187,7 @@ describe('failures', () => {
 });
 
 describe('offline', () => {
-  test('fault 10: an unknown connection state is not offline', async () => {
+  test('an unknown connection state is not offline', async () => {
     await browseCatalog(({ networkMonitor }) => (networkMonitor.subscribe = () => () => {}));
 
     await expectAbsent(OFFLINE_MESSAGE);
@@ -200,7 +200,7 @@ describe('offline', () => {
     await expectVisible('No saved results yet');
   });
 
-  test('fault 11: saved results are searched, whatever the apostrophe', async () => {
+  test('saved results are searched, whatever the apostrophe', async () => {
     const services = await browseCatalog();
     await setOnline(services, false);
     await expectVisible('Saved results');

@@ -55,7 +55,7 @@ describe('adding photos', () => {
     await expectVisible('Page 1 of 2');
   });
 
-  it('fault 1: stores paths relative to the documents directory', async () => {
+  it('stores paths relative to the documents directory', async () => {
     const { services, kitId, readManual } = await openEmptyManual();
     services.photoPicker.queuePhotos([createPhoto('a')]);
 
@@ -136,7 +136,7 @@ describe('adding photos', () => {
   });
 });
 
-test('fault 2: a page can be moved', async () => {
+test('a page can be moved', async () => {
   const { readPageLabels } = await openPageList();
 
   await press('Page 3 menu');

@@ -196,11 +196,11 @@ describe('the page image', () => {
     return screen.findByTestId('page-image');
   }
 
-  it('fault 3: is not downsampled on Android', async () => {
+  it('is not downsampled on Android', async () => {
     expect(await findPageImage()).toHaveProp('resizeMethod', 'none');
   });
 
-  it('fault 3: is laid out with every pixel, which is the size that iOS decodes', async () => {
+  it('is laid out with every pixel, which is the size that iOS decodes', async () => {
     expect(await findPageImage()).toHaveStyle({ width: 3_000 / PixelRatio.get() });
   });
 

@@ -8,7 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { RunnerDot } from '@/components/kit/RunnerBadge';
+import { RunnerDots } from '@/components/kit/RunnerDots';
 import type { IndexedSection } from '@/domain/partIndex';
 import { getCutQuantity, getSectionProgress } from '@/domain/progress';
 import { useProgress } from '@/hooks/useBuild';
@@ -16,8 +16,6 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
 import { SECTION_STATE_CHIPS, SectionStateChip } from './SectionStateChip';
-
-const MAX_DOT_COUNT = 6;
 
 interface SectionRowProps {
   buildId: string;
@@ -39,7 +37,6 @@ export const SectionRow = memo(function SectionRow({
     state: getSectionProgress(progress, sectionId).state,
     cutQuantity: getCutQuantity(progress, section.entries),
   }));
-  const colours = [...new Set(section.runners.map(runner => runner.colour))];
 
   return (
     <CardRow isFirst={sectionNo === 1} isLast={isLast}>
@@ -54,11 +51,7 @@ export const SectionRow = memo(function SectionRow({
             <Text variant="subheading" numberOfLines={2}>
               {name}
             </Text>
-            <View style={styles.dots}>
-              {colours.slice(0, MAX_DOT_COUNT).map(colour => (
-                <RunnerDot key={colour} colour={colour} />
-              ))}
-            </View>
+            <RunnerDots runners={section.runners} />
           </View>
           <Row>
             <Text variant="counter" color="textSecondary" isCompact>
@@ -119,5 +112,4 @@ const useStyles = createThemedStyles(colors => ({
   doneNumber: { backgroundColor: colors.done },
   content: { flex: 1 },
   names: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  dots: { flexDirection: 'row', gap: SPACING.xs },
 }));

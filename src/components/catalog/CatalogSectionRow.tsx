@@ -1,17 +1,13 @@
-import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CardRow } from '@/components/common/Card';
-import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
-import { RunnerDot } from '@/components/kit/RunnerBadge';
+import { RunnerDots } from '@/components/kit/RunnerDots';
 import { formatCount, joinDetails } from '@/domain/formatText';
 import type { IndexedSection } from '@/domain/partIndex';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
-
-const MAX_DOT_COUNT = 4;
 
 interface CatalogSectionRowProps {
   section: IndexedSection;
@@ -20,7 +16,6 @@ interface CatalogSectionRowProps {
 
 export function CatalogSectionRow({ section, isLast }: CatalogSectionRowProps): ReactElement {
   const styles = useStyles();
-  const colours = uniq(section.runners.map(runner => runner.colour)).slice(0, MAX_DOT_COUNT);
   return (
     <CardRow accessible isFirst={section.sectionNo === 1} isLast={isLast} style={styles.row}>
       <View style={styles.number}>
@@ -37,11 +32,7 @@ export function CatalogSectionRow({ section, isLast }: CatalogSectionRowProps): 
           )}
         </Text>
       </View>
-      <Row style={styles.dots}>
-        {colours.map(colour => (
-          <RunnerDot key={colour} colour={colour} />
-        ))}
-      </Row>
+      <RunnerDots runners={section.runners} />
     </CardRow>
   );
 }
@@ -57,5 +48,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceMuted,
   },
   texts: { flex: 1 },
-  dots: { columnGap: SPACING.xs },
 }));

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { uniq } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { RunnerDot } from '@/components/kit/RunnerBadge';
+import { RunnerDots } from '@/components/kit/RunnerDots';
 import { formatCount } from '@/domain/formatText';
 import { type DraftSection, findSection } from '@/domain/kitDraft/kitDraft';
 import { sumQuantity } from '@/domain/partIndex';
@@ -18,8 +17,6 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
 import { showSectionMenu } from './showSectionMenu';
-
-const MAX_DOT_COUNT = 5;
 
 interface DraftSectionRowProps {
   sectionId: string;
@@ -44,7 +41,6 @@ export function DraftSectionRow({
 
   const { name, parts } = section;
   const runnerIds = new Set(parts.map(part => part.runnerId));
-  const colours = uniq(runners.filter(({ id }) => runnerIds.has(id)).map(({ colour }) => colour));
   const total = parts.length > 0 ? formatCount(sumQuantity(parts), 'piece') : 'No parts yet';
   return (
     <CardRow isFirst={sectionNo === 1} isLast={isLast} style={styles.row}>
@@ -66,9 +62,7 @@ export function DraftSectionRow({
             <Text variant="detail" color={parts.length > 0 ? 'textSecondary' : 'warningText'}>
               {`${total} `}
             </Text>
-            {colours.slice(0, MAX_DOT_COUNT).map(colour => (
-              <RunnerDot key={colour} colour={colour} />
-            ))}
+            <RunnerDots runners={runners.filter(({ id }) => runnerIds.has(id))} />
           </Row>
         </View>
       </Touchable>

@@ -102,14 +102,14 @@ test('logs the skipped records of an incomplete kit', async () => {
 test.each<[string, FakeDownload]>([
   ['a 404 response', 404],
   ['a lost connection', 'unreachable'],
-])('fault 9: %s for one page fails the add and stores nothing', async (_name, download) => {
+])('%s for one page fails the add and stores nothing', async (_name, download) => {
   serveImages(services, download);
 
   await expect(addExampleRobot()).rejects.toThrow('Page 2 of the manual couldn’t be downloaded');
   await expectNothingStored();
 });
 
-test('fault 9: a download that never answers times out', async () => {
+test('a download that never answers times out', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   services.fileStore.onDownload = () => 'unresponsive';
   const result = addExampleRobot().catch((error: unknown) => error);
