@@ -9,6 +9,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { GradeBadge } from '@/components/kit/GradeBadge';
+import { GradeChips } from '@/components/kit/GradeChips';
 import { Sheet } from '@/components/overlay/Sheet';
 import {
   getScaleGrade,
@@ -20,7 +21,6 @@ import type { Grade } from '@/domain/kit';
 import type { CollectionImport } from '@/hooks/useCollectionImport';
 import { SPACING } from '@/theme/metrics';
 
-import { GradeChips } from '@/components/kit/GradeChips';
 import { ImportSection } from './ImportSection';
 
 /** Kits in a rarer scale are few, and are quicker to select in the list. */

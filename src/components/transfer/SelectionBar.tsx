@@ -6,11 +6,10 @@ import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
+import { GradeChips } from '@/components/kit/GradeChips';
 import { formatCount } from '@/domain/formatText';
 import type { Grade } from '@/domain/kit';
 import { SPACING } from '@/theme/metrics';
-
-import { GradeChips } from '@/components/kit/GradeChips';
 
 interface SelectionBarProps {
   kitCount: number;
