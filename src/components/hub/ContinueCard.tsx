@@ -23,7 +23,7 @@ import { SectionTrack } from './SectionTrack';
 const DRAWING_WIDTH_FRACTION = 0.44;
 const MAX_DRAWING_SIZE = 190;
 /** The rest of the drawing lies in the padding and beyond the edge of the card. */
-const DRAWING_OVERLAP_FRACTION = 0.8;
+const DRAWING_OVERLAP_FRACTION = 0.72;
 /** A longer name is set smaller, so that three lines hold it. */
 const LARGE_NAME_MAX_LENGTH = 24;
 
