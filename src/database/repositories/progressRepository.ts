@@ -29,11 +29,13 @@ interface SectionStatusRow {
   areAllPartsDone: SqlBoolean;
 }
 
+/** Reads every section, or only `onlySectionId` if it is given. */
 export async function getBuildProgress(
   database: Database,
   buildId: string,
+  onlySectionId?: string,
 ): Promise<BuildProgress> {
-  const rows = await database
+  let query = database
     .selectFrom('sectionProgress')
     .leftJoin('partProgress', join =>
       join
@@ -41,8 +43,9 @@ export async function getBuildProgress(
         .onRef('partProgress.sectionId', '=', 'sectionProgress.sectionId'),
     )
     .select(['sectionProgress.sectionId as sectionId', 'state', 'partId', 'cut', 'cleaned'])
-    .where('sectionProgress.buildId', '=', buildId)
-    .execute();
+    .where('sectionProgress.buildId', '=', buildId);
+  if (onlySectionId) query = query.where('sectionProgress.sectionId', '=', onlySectionId);
+  const rows = await query.execute();
 
   const progress: Record<string, { state: SectionState; parts: Record<string, PartProgress> }> = {};
   for (const { sectionId, state, partId, cut, cleaned } of rows) {
@@ -78,7 +81,8 @@ export function setSectionDone(
   isDone: boolean,
 ): Promise<void> {
   return editProgress(database, buildId, async transaction => {
-    const section = getSectionProgress(await getBuildProgress(transaction, buildId), sectionId);
+    const progress = await getBuildProgress(transaction, buildId, sectionId);
+    const section = getSectionProgress(progress, sectionId);
     await writeSectionState(transaction, buildId, sectionId, markSection(section, isDone).state);
   });
 }
