@@ -75,11 +75,12 @@ export function createPartIndex(partList: PartList): PartIndex {
     runners,
     sections,
     sectionsById: new Map(sections.map(section => [section.id, section])),
-    entriesByPartId: groupBy(
-      sections.flatMap(section => section.entries),
-      entry => entry.partId,
-    ),
+    entriesByPartId: groupBy(listEntries(sections), entry => entry.partId),
   };
+}
+
+export function listEntries(sections: readonly IndexedSection[]): PartEntry[] {
+  return sections.flatMap(section => section.entries);
 }
 
 export function sumQuantity(records: readonly { quantity: number }[]): number {

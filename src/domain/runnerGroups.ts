@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
 import type { Runner } from './kit';
-import { type PartEntry, type PartIndex, sumQuantity } from './partIndex';
+import { listEntries, type PartEntry, type PartIndex, sumQuantity } from './partIndex';
 
 /** One part, with its entry in each of the sections that are listed. */
 export interface PartGroup extends Pick<PartEntry, 'partId' | 'label' | 'runner' | 'number'> {
@@ -26,10 +26,7 @@ export function groupByRunner(
 
 /** Groups the whole kit. A runner that no section uses has a group without parts. */
 export function groupKitByRunner({ runners, sections }: PartIndex): RunnerGroup[] {
-  return createRunnerGroups(
-    runners,
-    sections.flatMap(section => section.entries),
-  );
+  return createRunnerGroups(runners, listEntries(sections));
 }
 
 function createRunnerGroups(

@@ -3,6 +3,7 @@ import prettyBytes from 'pretty-bytes';
 import { useEffect, useState } from 'react';
 
 import { UserFacingError } from '@/domain/UserFacingError';
+import { ZIP_MIME_TYPE } from '@/platform/ZipArchiver';
 import { MAX_BACKUP_BYTE_COUNT } from '@/services/backup/backupFormat';
 import { createBackup } from '@/services/backup/createBackup';
 import { readBackup, type ValidatedBackup } from '@/services/backup/readBackup';
@@ -21,8 +22,6 @@ import { hideUndoToast, showDialog, showToast } from '@/stores/useOverlayStore';
 import { runLongTask } from './runLongTask';
 import { useLocalMutation } from './useLocalMutation';
 import { reopenCollection } from './useStartup';
-
-export const ZIP_MIME_TYPE = 'application/zip';
 
 export interface RestoreConfirmation {
   contents: BackupContents;

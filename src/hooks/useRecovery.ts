@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { ZIP_MIME_TYPE } from '@/platform/ZipArchiver';
 import { archiveDatabaseFiles } from '@/services/startup/recovery';
 import { showToast } from '@/stores/useOverlayStore';
 
 import { runLongTask } from './runLongTask';
-import { ZIP_MIME_TYPE } from './useBackup';
 import { useLocalMutation } from './useLocalMutation';
 import { reopenCollection } from './useStartup';
 

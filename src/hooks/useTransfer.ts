@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getManual } from '@/database/repositories/manualRepository';
 import { isKitOwned } from '@/database/repositories/transferRepository';
 import { formatCount } from '@/domain/formatText';
+import { ZIP_MIME_TYPE } from '@/platform/ZipArchiver';
 import type { Services } from '@/services/Services';
 import { withTemporaryDirectory } from '@/services/temporaryDirectory';
 import { readCollectionCsv, writeCollectionCsv } from '@/services/transfer/collectionCsv';
@@ -106,7 +107,7 @@ async function shareKit(services: Services, { kitId, name }: SharedKit): Promise
   const path = await runLongTask({ title: 'Preparing the kit file', isCancellable: true }, task =>
     writeKitArchive(services, { kitId, includesManual: choice === 'include' }, task),
   );
-  await services.shareSheet.shareFile(path, 'application/zip');
+  await services.shareSheet.shareFile(path, ZIP_MIME_TYPE);
 }
 
 function askAboutPhotos(kitName: string, pageCount: number): Promise<'include' | 'exclude' | null> {

@@ -1,3 +1,5 @@
+export const ZIP_MIME_TYPE = 'application/zip';
+
 export type ProgressListener = (completedFraction: number) => void;
 
 /** Streams between files, so that no archive is held in memory. Paths are FileStore paths. */

@@ -3,6 +3,7 @@ import { v7 as createId } from 'uuid';
 
 import { getKitFilePaths } from '@/database/repositories/kitRepository';
 
+import { getFileExtension } from './getFileExtension';
 import type { Services } from './Services';
 
 /** Holds one directory for each kit. Its files are never overwritten, only added and deleted. */
@@ -31,7 +32,7 @@ export function changeKitFiles<Result>(
   const { fileStore, logger } = services;
 
   const storeFile: StoreFile = async (sourcePath, mode = 'move') => {
-    const extension = /\.\w+$/.exec(sourcePath)?.[0] ?? '';
+    const extension = getFileExtension(sourcePath) ?? '';
     const targetPath = `${getKitDirectory(kitId)}/${createId()}${extension}`;
     if (mode === 'move') await fileStore.moveFile(sourcePath, targetPath);
     else await fileStore.copyFile(sourcePath, targetPath);

@@ -13,7 +13,7 @@ import type { ButtonProps } from '@/components/common/PrimaryButton';
 import { Row } from '@/components/common/Row';
 import { getReadOnlyReason } from '@/domain/build';
 import { createCutQuantitySelector } from '@/domain/cutQuantitySelector';
-import type { IndexedSection } from '@/domain/partIndex';
+import { type IndexedSection, listEntries } from '@/domain/partIndex';
 import { type BuildData, useProgress } from '@/hooks/useBuild';
 import { useBuildActions } from '@/hooks/useBuildActions';
 import { usePreference } from '@/hooks/usePreferences';
@@ -63,7 +63,7 @@ export function ChecklistToolbar({
             icon={Scissors}
             disabled={areAllCut}
             style={styles.button}
-            onPress={() => actions.markAllCut(sections.flatMap(section => section.entries))}
+            onPress={() => actions.markAllCut(listEntries(sections))}
           />
           {secondButton && <Button {...secondButton} style={styles.button} />}
         </Row>

@@ -11,7 +11,7 @@ import { StackHeader } from '@/components/common/StackHeader';
 import { BatchChooser } from '@/components/parts/BatchChooser';
 import { ChecklistToolbar } from '@/components/parts/ChecklistToolbar';
 import { PartChecklist } from '@/components/parts/PartChecklist';
-import type { IndexedSection } from '@/domain/partIndex';
+import { type IndexedSection, listEntries } from '@/domain/partIndex';
 import type { PartGroup } from '@/domain/runnerGroups';
 import { useBatchSectionIds } from '@/hooks/useBatch';
 import { type BuildData, useBuildData, useRecordActivity } from '@/hooks/useBuild';
@@ -98,7 +98,7 @@ function BatchList({
   sections,
 }: BuildData & { sections: IndexedSection[] }): ReactElement {
   const actions = useProgressActions({ build, partIndex });
-  const entries = useMemo(() => sections.flatMap(section => section.entries), [sections]);
+  const entries = useMemo(() => listEntries(sections), [sections]);
   useRecordActivity(build.buildId);
   return (
     <>

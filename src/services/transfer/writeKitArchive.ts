@@ -11,6 +11,7 @@ import {
 } from '@/domain/kitArchive/kitDocument';
 import { LIMITS } from '@/domain/limits';
 import { UserFacingError } from '@/domain/UserFacingError';
+import { getFileExtension } from '@/services/getFileExtension';
 import { type LongTask, throwIfCancelled } from '@/services/LongTask';
 import type { Services } from '@/services/Services';
 import { createTemporaryPath, withTemporaryDirectory } from '@/services/temporaryDirectory';
@@ -22,7 +23,6 @@ export interface KitArchiveRequest {
 }
 
 const PAGE_NUMBER_LENGTH = 3;
-const FILE_EXTENSION = /\.\w+$/;
 
 /** Writes a kit file to a temporary path, and returns that path. */
 export async function writeKitArchive(
@@ -61,7 +61,7 @@ async function readSharedKit(
 }
 
 function createPagePath({ pageNo, imageUri }: KitDocumentPage): string {
-  const [extension = '.jpg'] = FILE_EXTENSION.exec(imageUri) ?? [];
+  const extension = getFileExtension(imageUri) ?? '.jpg';
   return `pages/${String(pageNo).padStart(PAGE_NUMBER_LENGTH, '0')}${extension}`;
 }
 
